@@ -1,0 +1,40 @@
+import type { Box } from './types.ts';
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** A row-major 3x3 homography. */
+export type Transform = readonly number[];
+
+export function transformPoint({ x, y }: Point, transform: Transform): Point {
+  const [a = 0, b = 0, c = 0, d = 0, e = 0, f = 0, g = 0, h = 0, i = 0] = transform;
+  const divisor = g * x + h * y + i;
+  return { x: (a * x + b * y + c) / divisor, y: (d * x + e * y + f) / divisor };
+}
+
+/** Returns the corners of box clockwise from the top left. */
+export function getCorners({ x, y, w, h }: Box): Point[] {
+  return [
+    { x, y },
+    { x: x + w, y },
+    { x: x + w, y: y + h },
+    { x, y: y + h },
+  ];
+}
+
+/** Returns the bounding box of the transformed box, clipped to the 0-1 frame, or null if it lies outside. */
+export function transformBox(box: Box, transform: Transform): Box | null {
+  const corners = getCorners(box).map((corner) => transformPoint(corner, transform));
+  const left = Math.max(0, Math.min(...corners.map(({ x }) => x)));
+  const top = Math.max(0, Math.min(...corners.map(({ y }) => y)));
+  const right = Math.min(1, Math.max(...corners.map(({ x }) => x)));
+  const bottom = Math.min(1, Math.max(...corners.map(({ y }) => y)));
+  return right > left && bottom > top ? { x: left, y: top, w: right - left, h: bottom - top } : null;
+}
