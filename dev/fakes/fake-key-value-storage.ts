@@ -1,0 +1,12 @@
+import type { KeyValueStorage } from '@/services/core-services';
+
+export function createFakeKeyValueStorage(): KeyValueStorage {
+  const values = new Map<string, string>();
+
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+    getAllKeys: async () => [...values.keys()],
+  };
+}

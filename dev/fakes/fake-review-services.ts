@@ -1,0 +1,7 @@
+import type { ReviewServices } from '@/services/review-services';
+
+export type FakeReviewServices = ReviewServices;
+
+export function createFakeReviewServices(): FakeReviewServices {
+  return {};
+}

@@ -1,0 +1,31 @@
+const androidPreset = require('jest-expo/android/jest-preset');
+const iosPreset = require('jest-expo/ios/jest-preset');
+
+/** `watchPlugins` is a root option: Jest warns when a preset sets it on a project. */
+function createProject(displayName, { watchPlugins, ...preset }, options) {
+  return {
+    ...preset,
+    displayName,
+    resolver: 'react-native-worklets/jest/resolver',
+    roots: ['<rootDir>/src', '<rootDir>/tests'],
+    testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+    ...options,
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createProject('ios', iosPreset),
+    createProject('android', androidPreset),
+    createProject('acceptance', iosPreset, {
+      testMatch: ['<rootDir>/tests/acceptance/**/*.test.ts?(x)'],
+      setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts', '<rootDir>/tests/support/acceptance/setup.ts'],
+    }),
+  ],
+};

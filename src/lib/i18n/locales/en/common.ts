@@ -1,0 +1,32 @@
+export const common = {
+  cancel: 'Cancel',
+  done: 'Done',
+  retry: 'Try again',
+  save: 'Save',
+  formerStaff: 'Former staff',
+  deletedSuffix: '(deleted)',
+  roles: { admin: 'Administrator', manager: 'Manager', reporter: 'Reporter' },
+  tabs: {
+    listings: 'Listings',
+    review: 'Review',
+    retakes: 'Retakes',
+    history: 'History',
+    team: 'Team',
+    settings: 'Settings',
+  },
+  time: {
+    justNow: 'Just now',
+    minutesAgo: '{{count}} min ago',
+    today: 'Today',
+    yesterday: 'Yesterday',
+    todayInSentence: 'today',
+    yesterdayInSentence: 'yesterday',
+    dateInSentence: 'on {{date}}',
+  },
+  subscription: {
+    pastDueTitle: 'Payment is past due.',
+    pastDueMessage: 'Let your administrator know. You can keep working.',
+    canceledTitle: 'Roomtrue is read-only.',
+    canceledMessage: 'The subscription was canceled. Contact your administrator.',
+  },
+} as const;

@@ -1,0 +1,1 @@
+export const retakes = {} as const;

@@ -1,0 +1,34 @@
+import type { Translation } from '../translation';
+
+export const common: Translation<'common'> = {
+  cancel: 'Cancelar',
+  done: 'Listo',
+  retry: 'Reintentar',
+  save: 'Guardar',
+  formerStaff: 'Antiguo personal',
+  deletedSuffix: '(eliminado)',
+  roles: { admin: 'Administrador', manager: 'Gerente', reporter: 'Inspector' },
+  tabs: {
+    listings: 'Unidades',
+    review: 'Revisión',
+    retakes: 'Repetir',
+    history: 'Historial',
+    team: 'Equipo',
+    settings: 'Ajustes',
+  },
+  time: {
+    justNow: 'Ahora mismo',
+    minutesAgo: 'Hace {{count}} min',
+    today: 'Hoy',
+    yesterday: 'Ayer',
+    todayInSentence: 'hoy',
+    yesterdayInSentence: 'ayer',
+    dateInSentence: 'el {{date}}',
+  },
+  subscription: {
+    pastDueTitle: 'Hay un pago vencido.',
+    pastDueMessage: 'Avisa a tu administrador. Puedes seguir trabajando.',
+    canceledTitle: 'Roomtrue está en modo de solo lectura.',
+    canceledMessage: 'La suscripción se canceló. Contacta a tu administrador.',
+  },
+};

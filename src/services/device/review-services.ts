@@ -1,0 +1,5 @@
+import type { ReviewServices } from '../review-services';
+
+export function createDeviceReviewServices(): ReviewServices {
+  return {};
+}

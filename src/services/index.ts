@@ -1,0 +1,1 @@
+export { ServicesContext, useServices, type Services } from './services-context';
