@@ -1,0 +1,34 @@
+import { createTransport } from 'nodemailer';
+
+import type { Mailer } from './mailer.ts';
+
+const TIMEOUT_MS = 10_000;
+
+export interface SmtpMailerOptions {
+  /** `smtp://user:password@host:587` for STARTTLS, or `smtps://user:password@host:465` for implicit TLS. */
+  url: string;
+  from: string;
+  /** Rejects a server that offers no TLS, before sending credentials or mail. */
+  requireTls: boolean;
+}
+
+export function createSmtpMailer({ url, from, requireTls }: SmtpMailerOptions): Mailer {
+  // The URL is parsed here because nodemailer lets its query string override any option, requireTLS included.
+  const { protocol, hostname, port, username, password } = new URL(url);
+  const transport = createTransport({
+    host: hostname,
+    port: port ? Number(port) : undefined,
+    secure: protocol === 'smtps:',
+    requireTLS: requireTls,
+    auth: username ? { user: decodeURIComponent(username), pass: decodeURIComponent(password) } : undefined,
+    connectionTimeout: TIMEOUT_MS,
+    greetingTimeout: TIMEOUT_MS,
+    socketTimeout: TIMEOUT_MS,
+  });
+
+  return {
+    async sendMail(mail) {
+      await transport.sendMail({ from, ...mail });
+    },
+  };
+}
