@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { ValidationError } from './errors.ts';
+
+export const pageQuerySchema = z.object({
+  cursor: z.base64url().max(1000).optional(),
+  limit: z.coerce.number().int().min(1).max(100).default(30),
+});
+
+export type PageQuery = z.infer<typeof pageQuerySchema>;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function createPageSchema<Item extends z.ZodType>(
+  itemSchema: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}
+
+/** `rows` comes from a query limited to `limit + 1`; the extra row shows that another page exists. */
+export function createPage<Row>(rows: Row[], limit: number, getSortKey: (row: Row) => unknown[]): Page<Row> {
+  const items = rows.slice(0, limit);
+  const lastItem = items.at(-1);
+  if (rows.length <= limit || lastItem === undefined) return { items, nextCursor: null };
+
+  return { items, nextCursor: Buffer.from(JSON.stringify(getSortKey(lastItem))).toString('base64url') };
+}
+
+export function decodeCursor<SortKey>(cursor: string, sortKeySchema: z.ZodType<SortKey>): SortKey {
+  try {
+    return sortKeySchema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+  } catch {
+    throw new ValidationError([{ path: 'query.cursor', message: 'Invalid cursor: pass the nextCursor of a page' }]);
+  }
+}

@@ -1,0 +1,37 @@
+import { randomUUID } from 'node:crypto';
+import { mediaObjects } from '../../db/schema/index.ts';
+import type { TransactionContext } from '../../dependencies.ts';
+import type { StoredPhoto, UploadedPhoto } from './schemas.ts';
+
+export interface ListingScope {
+  orgId: string;
+  listingId: string;
+}
+
+function createMediaKey(): string {
+  return `${randomUUID()}.jpg`;
+}
+
+/** Writes the bytes before the row, so a committed row always has its bytes. */
+export async function storePhoto(
+  { tx, mediaStore }: TransactionContext,
+  { orgId, listingId }: ListingScope,
+  { bytes, width, height }: UploadedPhoto,
+): Promise<StoredPhoto> {
+  const mediaKey = createMediaKey();
+  await mediaStore.writeObject(mediaKey, bytes);
+  await tx.insert(mediaObjects).values({ key: mediaKey, orgId, listingId });
+  return { mediaKey, width, height };
+}
+
+/** Returns the mediaKey of an independent copy that belongs to the given listing. */
+export async function copyPhoto(
+  { tx, mediaStore }: TransactionContext,
+  { orgId, listingId }: ListingScope,
+  sourceKey: string,
+): Promise<string> {
+  const mediaKey = createMediaKey();
+  await mediaStore.copyObject(sourceKey, mediaKey);
+  await tx.insert(mediaObjects).values({ key: mediaKey, orgId, listingId });
+  return mediaKey;
+}

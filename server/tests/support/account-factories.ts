@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import { hash } from '@node-rs/argon2';
+import { withSystemTransaction, type AuthenticatedUser } from '../../src/db/database.ts';
+import { listingAccess, organizations, userCredentials, users, type UserRole } from '../../src/db/schema/index.ts';
+import type { TestServer } from './start-test-server.ts';
+
+const password = randomUUID();
+const passwordHash = await hash(password);
+
+export interface TestUser extends AuthenticatedUser {
+  displayName: string;
+  email: string;
+  password: string;
+}
+
+export interface UserOptions {
+  orgId: string;
+  role: UserRole;
+  displayName?: string;
+  /** Restricts the user to these listings. Without it, the user's scope is all listings. */
+  listingIds?: string[];
+}
+
+export interface TestOrganization {
+  orgId: string;
+  admin: TestUser;
+  manager: TestUser;
+  reporter: TestUser;
+}
+
+export async function createUser(server: TestServer, options: UserOptions): Promise<TestUser> {
+  const { orgId, role, displayName = 'Joel Tan', listingIds } = options;
+  const id = randomUUID();
+  const user = { id, orgId, role, displayName, scopeAll: !listingIds, email: `${randomUUID()}@example.com` };
+
+  await withSystemTransaction(server.database, async (tx) => {
+    await tx.insert(users).values(user);
+    await tx.insert(userCredentials).values({ userId: id, orgId, passwordHash });
+    for (const listingId of listingIds ?? []) {
+      await tx.insert(listingAccess).values({ userId: id, orgId, listingId });
+    }
+  });
+  return { ...user, password };
+}
+
+export async function createOrganization(server: TestServer): Promise<TestOrganization> {
+  const orgId = randomUUID();
+  await withSystemTransaction(server.database, (tx) =>
+    tx.insert(organizations).values({ id: orgId, name: 'Harbor Stay' }),
+  );
+  return {
+    orgId,
+    admin: await createUser(server, { orgId, role: 'admin', displayName: 'Alex Morgan' }),
+    manager: await createUser(server, { orgId, role: 'manager', displayName: 'Dana Okafor' }),
+    reporter: await createUser(server, { orgId, role: 'reporter', displayName: 'Marta Ruiz' }),
+  };
+}
