@@ -1,1 +1,28 @@
-export const design = {} as const;
+export const design = {
+  back: 'Back',
+  close: 'Close',
+  loading: 'Loading',
+  moreActions: 'More actions',
+  clearSearch: 'Clear search',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  previousPhoto: 'Previous photo',
+  nextPhoto: 'Next photo',
+  photoPosition: '{{position}} of {{total}}',
+  pendingCount_one: '{{count}} waiting',
+  pendingCount_other: '{{count}} waiting',
+  findingCount_one: '{{count}} area marked',
+  findingCount_other: '{{count}} areas marked',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'They have not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  error: { title: 'Something went wrong', description: "We couldn't load this. Try again in a moment." },
+  offline: { title: "Can't reach the server", description: 'Check your Wi-Fi or mobile data, then try again.' },
+  noAccess: {
+    title: 'No access',
+    description: 'This was removed, or it is not assigned to you. Ask a manager if you need it.',
+  },
+} as const;

@@ -1,0 +1,26 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { confirmDiscard } from './confirm-discard';
+
+/** Asks for confirmation before the current route is removed while `isDirty`. `allowLeave` disables the guard. */
+export function useDiscardGuard(isDirty: boolean): { allowLeave: () => void } {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isLeaveAllowed = useRef(false);
+
+  usePreventRemove(isDirty, ({ data }) => {
+    const confirmation = isLeaveAllowed.current ? Promise.resolve(true) : confirmDiscard(t);
+    void confirmation.then((isConfirmed) => {
+      if (isConfirmed) navigation.dispatch(data.action);
+    });
+  });
+
+  function allowLeave(): void {
+    isLeaveAllowed.current = true;
+  }
+
+  return { allowLeave };
+}
