@@ -14,6 +14,7 @@ export const ERROR_CODES = [
   'internal_error',
   'invalid_request',
   'listing_deleted',
+  'listing_name_taken',
   'not_found',
   'password_change_required',
   'photo_corrupt',
@@ -28,9 +29,12 @@ export const ERROR_CODES = [
   'request_too_large',
   'retake_closed',
   'revision_mismatch',
+  'room_limit_reached',
+  'room_order_outdated',
   'room_status_invalid',
   'rooms_incomplete',
   'rooms_unresolved',
+  'shot_limit_reached',
   'subscription_canceled',
 ] as const;
 
