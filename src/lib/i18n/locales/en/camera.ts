@@ -1,1 +1,36 @@
-export const camera = {} as const;
+export const camera = {
+  close: 'Close camera',
+  shutter: 'Take photo',
+  turnTorchOn: 'Turn flashlight on',
+  turnTorchOff: 'Turn flashlight off',
+  overlay: 'Reference overlay',
+  overlayOpacity: 'Overlay strength',
+  hideOverlay: 'Hide overlay',
+  showOverlay: 'Show overlay',
+  viewReference: 'View reference photo',
+  shotPosition: '{{position}} of {{total}}',
+  turnSideways: 'Turn your phone sideways',
+  turnUpright: 'Turn your tablet upright',
+  hints: {
+    inspection: 'Line the room up with the faint photo',
+    reference: 'Show the room as guests should find it',
+    problem: 'Get close enough to show the problem',
+  },
+  errors: {
+    tooDark: 'Too dark — turn on lights',
+    storageFull: "This phone's storage is full, so the photo was not saved. Free up space and take it again.",
+    captureFailed: 'The photo was not saved. Take it again.',
+  },
+  failure: {
+    title: "The camera didn't start",
+    description: 'Close other apps that use the camera, then try again. Your photos so far are saved.',
+  },
+  permission: {
+    title: 'Roomtrue needs the camera',
+    deniedTitle: 'Camera access is off',
+    reason: 'Roomtrue uses the camera to photograph each room and check that nothing is out of place.',
+    request: 'Continue',
+    openSettings: 'Open settings',
+    settingsHint: 'Turn on Camera there, then come back.',
+  },
+} as const;

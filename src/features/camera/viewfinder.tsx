@@ -1,0 +1,130 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Callout, createStyles, IconButton, spacing, useElementSize, type PhotoProps } from '@/design';
+import { useServices } from '@/services';
+import type { LocalPhoto } from '@/services/photo-processor';
+
+import { CameraControls } from './camera-controls';
+import { OpacitySlider } from './opacity-slider';
+import { ReferenceOverlay } from './reference-overlay';
+import { ReferenceThumbnail } from './reference-thumbnail';
+import { ShotCaption, type ShotCaptionProps } from './shot-caption';
+import { ShutterButton } from './shutter-button';
+import { useShutter } from './use-shutter';
+import { getViewfinderLayout, isLandscape, type Size } from './viewfinder-layout';
+
+const DEFAULT_OVERLAY_OPACITY = 0.35;
+const ERROR_ICONS = { tooDark: Lightbulb, storageFull: HardDrive, captureFailed: TriangleAlert };
+
+export interface ShotProps extends ShotCaptionProps {
+  /** Drawn over the preview. Absent in reference mode. */
+  reference?: Size & Pick<PhotoProps, 'source'>;
+  hint: string;
+  /** The shutter stays disabled until this settles. A rejection is shown as a failed capture. */
+  onCapture: (photo: LocalPhoto) => Promise<void>;
+}
+
+interface ViewfinderProps extends ShotProps {
+  isTorchOn: boolean;
+  onError: (error: Error) => void;
+}
+
+export function Viewfinder(props: ViewfinderProps): ReactElement {
+  const { caption, position, reference, hint, onCapture, isTorchOn, onError } = props;
+  const { t } = useTranslation();
+  const { camera, keepAwake } = useServices();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const windowSize = useWindowDimensions();
+  const { onLayout, ...availableSize } = useElementSize();
+  const cameraRef = useRef(null);
+  const { isCapturing, captureError, capturePhoto } = useShutter(cameraRef, onCapture);
+  const [isReady, setIsReady] = useState(false);
+  const [isOverlayVisible, setIsOverlayVisible] = useState(true);
+  const [opacity, setOpacity] = useState(DEFAULT_OVERLAY_OPACITY);
+
+  useEffect(() => {
+    void keepAwake.activate();
+    return () => void keepAwake.deactivate();
+  }, [keepAwake]);
+
+  const isWindowLandscape = isLandscape(windowSize);
+  const isOverlayRotated = reference !== undefined && isLandscape(reference) !== isWindowLandscape;
+  const { frameSize, overlaySize } = getViewfinderLayout({ availableSize, isWindowLandscape, isOverlayRotated });
+  const overlay = isOverlayVisible ? reference : undefined;
+  const areaSize = isWindowLandscape ? { flex: 1 } : { flexBasis: (windowSize.width * 4) / 3 };
+
+  return (
+    <View style={[styles.container, isWindowLandscape && styles.row, { paddingBottom: insets.bottom }]}>
+      <View style={[styles.area, areaSize]} onLayout={onLayout}>
+        <View style={[styles.frame, frameSize]}>
+          <camera.CameraView
+            ref={cameraRef}
+            caption={caption}
+            isTorchOn={isTorchOn}
+            onReady={() => setIsReady(true)}
+            onError={onError}
+          />
+          {overlay && (
+            <ReferenceOverlay
+              source={overlay.source}
+              size={overlaySize}
+              opacity={opacity}
+              isRotated={isOverlayRotated}
+            />
+          )}
+          <View style={[styles.edge, styles.top]}>
+            <ShotCaption caption={caption} position={position} />
+          </View>
+          <View style={[styles.edge, styles.bottom]}>
+            {captureError && (
+              <Callout tone="critical" icon={ERROR_ICONS[captureError]} message={t(`camera.errors.${captureError}`)} />
+            )}
+            {overlay && <OpacitySlider value={opacity} onChange={setOpacity} />}
+          </View>
+        </View>
+      </View>
+      <CameraControls
+        hint={hint}
+        needsRotation={isOverlayRotated}
+        isWindowLandscape={isWindowLandscape}
+        leading={reference && <ReferenceThumbnail image={{ ...reference, label: caption }} />}
+        shutter={<ShutterButton disabled={!isReady || isCapturing} onPress={() => void capturePhoto()} />}
+        trailing={
+          reference && (
+            <IconButton
+              variant="filled"
+              icon={isOverlayVisible ? EyeOff : Eye}
+              label={t(isOverlayVisible ? 'camera.hideOverlay' : 'camera.showOverlay')}
+              onPress={() => setIsOverlayVisible(!isOverlayVisible)}
+            />
+          )
+        }
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  container: { flex: 1 },
+  row: { flexDirection: 'row' },
+  area: { flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
+  frame: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.card,
+  },
+  edge: { position: 'absolute', right: spacing.md, left: spacing.md, gap: spacing.sm },
+  top: { top: spacing.md },
+  bottom: { bottom: spacing.md },
+}));
