@@ -29,6 +29,30 @@ CREATE TABLE "users" (
 );
 --> statement-breakpoint
 ALTER TABLE "users" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "copy_jobs" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"listing_id" uuid NOT NULL,
+	"snapshot_id" uuid NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "copy_jobs_listing_id_id_key" UNIQUE("listing_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "copy_jobs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "copy_targets" (
+	"copy_job_id" uuid NOT NULL,
+	"sort_order" integer NOT NULL,
+	"org_id" uuid NOT NULL,
+	"listing_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"created_listing_id" uuid,
+	CONSTRAINT "copy_targets_copy_job_id_sort_order_pk" PRIMARY KEY("copy_job_id","sort_order"),
+	CONSTRAINT "copy_targets_status_check" CHECK ("copy_targets"."status" in ('pending', 'created', 'name_taken', 'failed'))
+);
+--> statement-breakpoint
+ALTER TABLE "copy_targets" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "user_credentials" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -58,6 +82,7 @@ CREATE TABLE "check_photos" (
 	"score" real,
 	"transform" jsonb,
 	"matched_reference_id" uuid,
+	"matched_reference_transform" jsonb,
 	CONSTRAINT "check_photos_attempt_key" UNIQUE("inspection_id","reference_shot_id","attempt"),
 	CONSTRAINT "check_photos_comparison_status_check" CHECK ("check_photos"."comparison_status" in ('comparing', 'passed', 'flagged', 'error'))
 );
@@ -214,6 +239,7 @@ CREATE TABLE "reference_shots" (
 	"captured_by" uuid NOT NULL,
 	"captured_at" timestamp (3) with time zone NOT NULL,
 	"uploaded_at" timestamp (3) with time zone NOT NULL,
+	"clock_offset_ms" bigint DEFAULT 0 NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
 	CONSTRAINT "reference_shots_listing_id_id_key" UNIQUE("listing_id","id")
 );
@@ -258,6 +284,12 @@ CREATE TABLE "report_shares" (
 --> statement-breakpoint
 ALTER TABLE "report_shares" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "copy_jobs" ADD CONSTRAINT "copy_jobs_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "copy_jobs" ADD CONSTRAINT "copy_jobs_listing_fk" FOREIGN KEY ("org_id","listing_id") REFERENCES "public"."listings"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "copy_jobs" ADD CONSTRAINT "copy_jobs_snapshot_fk" FOREIGN KEY ("listing_id","snapshot_id") REFERENCES "public"."reference_snapshots"("listing_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "copy_targets" ADD CONSTRAINT "copy_targets_created_listing_id_listings_id_fk" FOREIGN KEY ("created_listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "copy_targets" ADD CONSTRAINT "copy_targets_listing_fk" FOREIGN KEY ("org_id","listing_id") REFERENCES "public"."listings"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "copy_targets" ADD CONSTRAINT "copy_targets_copy_job_fk" FOREIGN KEY ("listing_id","copy_job_id") REFERENCES "public"."copy_jobs"("listing_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_credentials" ADD CONSTRAINT "user_credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_photos" ADD CONSTRAINT "check_photos_retake_request_id_retake_requests_id_fk" FOREIGN KEY ("retake_request_id") REFERENCES "public"."retake_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_photos" ADD CONSTRAINT "check_photos_media_key_media_objects_key_fk" FOREIGN KEY ("media_key") REFERENCES "public"."media_objects"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -327,6 +359,10 @@ CREATE POLICY "allow_update" ON "organizations" AS PERMISSIVE FOR UPDATE TO "roo
 CREATE POLICY "allow_select" ON "users" AS PERMISSIVE FOR SELECT TO "roomtrue_app" USING (org_id = (select current_setting('app.org_id')::uuid));--> statement-breakpoint
 CREATE POLICY "allow_insert" ON "users" AS PERMISSIVE FOR INSERT TO "roomtrue_app" WITH CHECK (org_id = (select current_setting('app.org_id')::uuid) and (select current_setting('app.role') = 'admin'));--> statement-breakpoint
 CREATE POLICY "allow_update" ON "users" AS PERMISSIVE FOR UPDATE TO "roomtrue_app" USING (org_id = (select current_setting('app.org_id')::uuid) and (id = (select current_setting('app.user_id')::uuid) or (select current_setting('app.role') in ('manager', 'admin'))));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "copy_jobs" AS PERMISSIVE FOR SELECT TO "roomtrue_app" USING (org_id = (select current_setting('app.org_id')::uuid) and ((select current_setting('app.scope_all')::boolean) or listing_id in (select listing_id from listing_access where user_id = (select current_setting('app.user_id')::uuid))) and (select current_setting('app.role') in ('manager', 'admin')));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "copy_jobs" AS PERMISSIVE FOR INSERT TO "roomtrue_app" WITH CHECK (org_id = (select current_setting('app.org_id')::uuid) and ((select current_setting('app.scope_all')::boolean) or listing_id in (select listing_id from listing_access where user_id = (select current_setting('app.user_id')::uuid))) and (select current_setting('app.role') in ('manager', 'admin')));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "copy_targets" AS PERMISSIVE FOR SELECT TO "roomtrue_app" USING (org_id = (select current_setting('app.org_id')::uuid) and ((select current_setting('app.scope_all')::boolean) or listing_id in (select listing_id from listing_access where user_id = (select current_setting('app.user_id')::uuid))) and (select current_setting('app.role') in ('manager', 'admin')));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "copy_targets" AS PERMISSIVE FOR INSERT TO "roomtrue_app" WITH CHECK (org_id = (select current_setting('app.org_id')::uuid) and ((select current_setting('app.scope_all')::boolean) or listing_id in (select listing_id from listing_access where user_id = (select current_setting('app.user_id')::uuid))) and (select current_setting('app.role') in ('manager', 'admin')));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "check_photos" AS PERMISSIVE FOR SELECT TO "roomtrue_app" USING (org_id = (select current_setting('app.org_id')::uuid) and ((select current_setting('app.scope_all')::boolean) or listing_id in (select listing_id from listing_access where user_id = (select current_setting('app.user_id')::uuid))));--> statement-breakpoint
 CREATE POLICY "allow_insert" ON "check_photos" AS PERMISSIVE FOR INSERT TO "roomtrue_app" WITH CHECK (org_id = (select current_setting('app.org_id')::uuid) and ((select current_setting('app.scope_all')::boolean) or listing_id in (select listing_id from listing_access where user_id = (select current_setting('app.user_id')::uuid))));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "findings" AS PERMISSIVE FOR SELECT TO "roomtrue_app" USING (org_id = (select current_setting('app.org_id')::uuid) and ((select current_setting('app.scope_all')::boolean) or listing_id in (select listing_id from listing_access where user_id = (select current_setting('app.user_id')::uuid))));--> statement-breakpoint

@@ -25,3 +25,13 @@ BEFORE DELETE OR UPDATE OF
   captured_by, captured_at, uploaded_at, clock_offset_ms
 ON check_photos
 FOR EACH ROW EXECUTE FUNCTION reject_evidence_change();
+--> statement-breakpoint
+-- Names are unique in the whole organization, so a scoped Manager's check must bypass row-level security.
+CREATE FUNCTION is_listing_name_taken(candidate text) RETURNS boolean
+LANGUAGE sql STABLE SECURITY DEFINER
+RETURN current_setting('app.role') IN ('manager', 'admin') AND EXISTS (
+  SELECT FROM listings
+  WHERE org_id = current_setting('app.org_id')::uuid
+    AND deleted_at IS NULL
+    AND lower(name) = lower(candidate COLLATE natural_order)
+);

@@ -41,8 +41,9 @@ export const checkPhotos = pgTable(
     score: real(),
     /** Homography from the shot's main reference to this photo. */
     transform: jsonb().$type<number[]>(),
-    /** Set when the photo was flagged against the main reference and passed against this one. */
+    /** Set when the score and findings come from an additional reference, which matched better than the main one. */
     matchedReferenceId: uuid().references(() => additionalReferences.id),
+    matchedReferenceTransform: jsonb().$type<number[]>(),
   },
   (table) => [
     defineListingForeignKey('check_photos', table),

@@ -1,4 +1,5 @@
 export * from './accounts.ts';
+export * from './copy-jobs.ts';
 export * from './credentials.ts';
 export * from './evidence.ts';
 export * from './inspections.ts';

@@ -1,4 +1,4 @@
-import { index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import type { Box } from '../../comparison/types.ts';
 import { users } from './accounts.ts';
 import { defineEnumCheck, timestamptz } from './columns.ts';
@@ -54,12 +54,16 @@ export const referenceShots = pgTable(
     caption: text().notNull(),
     ...photoColumns,
     ignoreRegions: jsonb().$type<Box[]>().notNull().default([]),
+    /** Shared only by a shot and its replacements: a new shot never reuses the value of a deleted one. */
     sortOrder: integer().notNull(),
     capturedBy: uuid()
       .notNull()
       .references(() => users.id),
+    /** Uncorrected device time. */
     capturedAt: timestamptz().notNull(),
     uploadedAt: timestamptz().notNull(),
+    /** Device time minus server time at upload. */
+    clockOffsetMs: bigint({ mode: 'number' }).notNull().default(0),
     deletedAt: timestamptz(),
   },
   (table) => [
