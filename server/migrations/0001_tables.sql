@@ -29,6 +29,21 @@ CREATE TABLE "users" (
 );
 --> statement-breakpoint
 ALTER TABLE "users" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "audit_events" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"org_id" uuid NOT NULL,
+	"actor_id" uuid,
+	"action" text NOT NULL,
+	"target_user_id" uuid,
+	"listing_id" uuid,
+	"inspection_id" uuid,
+	"previous_value" text,
+	"new_value" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "audit_events_action_check" CHECK ("audit_events"."action" in ('organization_created', 'organization_renamed', 'subscription_changed', 'user_created', 'user_renamed', 'email_changed', 'user_deactivated', 'user_reactivated', 'password_changed', 'password_reset', 'temporary_password_issued', 'deletion_requested', 'deletion_completed', 'role_changed', 'scope_changed', 'listing_access_granted', 'listing_access_revoked', 'report_shared', 'report_share_revoked', 'history_exported'))
+);
+--> statement-breakpoint
+ALTER TABLE "audit_events" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "copy_jobs" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -53,6 +68,46 @@ CREATE TABLE "copy_targets" (
 );
 --> statement-breakpoint
 ALTER TABLE "copy_targets" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "password_reset_codes" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "password_reset_codes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+ALTER TABLE "rate_limits" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "refresh_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"session_id" uuid NOT NULL,
+	"parent_token_hash" text,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "refresh_tokens" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"client" text NOT NULL,
+	"last_used_token_hash" text,
+	CONSTRAINT "sessions_client_check" CHECK ("sessions"."client" in ('app', 'console'))
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "setup_links" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "setup_links" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "user_credentials" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -60,6 +115,17 @@ CREATE TABLE "user_credentials" (
 );
 --> statement-breakpoint
 ALTER TABLE "user_credentials" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "devices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"platform" text NOT NULL,
+	"token" text NOT NULL,
+	CONSTRAINT "devices_token_key" UNIQUE("token"),
+	CONSTRAINT "devices_platform_check" CHECK ("devices"."platform" in ('ios', 'android'))
+);
+--> statement-breakpoint
+ALTER TABLE "devices" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "check_photos" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -284,13 +350,22 @@ CREATE TABLE "report_shares" (
 --> statement-breakpoint
 ALTER TABLE "report_shares" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_inspection_id_inspections_id_fk" FOREIGN KEY ("inspection_id") REFERENCES "public"."inspections"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_actor_fk" FOREIGN KEY ("org_id","actor_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_target_user_fk" FOREIGN KEY ("org_id","target_user_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_listing_fk" FOREIGN KEY ("org_id","listing_id") REFERENCES "public"."listings"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "copy_jobs" ADD CONSTRAINT "copy_jobs_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "copy_jobs" ADD CONSTRAINT "copy_jobs_listing_fk" FOREIGN KEY ("org_id","listing_id") REFERENCES "public"."listings"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "copy_jobs" ADD CONSTRAINT "copy_jobs_snapshot_fk" FOREIGN KEY ("listing_id","snapshot_id") REFERENCES "public"."reference_snapshots"("listing_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "copy_targets" ADD CONSTRAINT "copy_targets_created_listing_id_listings_id_fk" FOREIGN KEY ("created_listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "copy_targets" ADD CONSTRAINT "copy_targets_listing_fk" FOREIGN KEY ("org_id","listing_id") REFERENCES "public"."listings"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "copy_targets" ADD CONSTRAINT "copy_targets_copy_job_fk" FOREIGN KEY ("listing_id","copy_job_id") REFERENCES "public"."copy_jobs"("listing_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "user_credentials" ADD CONSTRAINT "user_credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "password_reset_codes" ADD CONSTRAINT "password_reset_codes_user_fk" FOREIGN KEY ("org_id","user_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_fk" FOREIGN KEY ("org_id","user_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_credentials" ADD CONSTRAINT "user_credentials_user_fk" FOREIGN KEY ("org_id","user_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_user_fk" FOREIGN KEY ("org_id","user_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_photos" ADD CONSTRAINT "check_photos_retake_request_id_retake_requests_id_fk" FOREIGN KEY ("retake_request_id") REFERENCES "public"."retake_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_photos" ADD CONSTRAINT "check_photos_media_key_media_objects_key_fk" FOREIGN KEY ("media_key") REFERENCES "public"."media_objects"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_photos" ADD CONSTRAINT "check_photos_captured_by_users_id_fk" FOREIGN KEY ("captured_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -339,6 +414,12 @@ ALTER TABLE "report_shares" ADD CONSTRAINT "report_shares_created_by_users_id_fk
 ALTER TABLE "report_shares" ADD CONSTRAINT "report_shares_listing_fk" FOREIGN KEY ("org_id","listing_id") REFERENCES "public"."listings"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "report_shares" ADD CONSTRAINT "report_shares_inspection_fk" FOREIGN KEY ("listing_id","inspection_id") REFERENCES "public"."inspections"("listing_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "users_email_key" ON "users" USING btree (lower("email"));--> statement-breakpoint
+CREATE INDEX "users_order_index" ON "users" USING btree ("org_id","display_name","id");--> statement-breakpoint
+CREATE INDEX "audit_events_order_index" ON "audit_events" USING btree ("org_id","id");--> statement-breakpoint
+CREATE INDEX "refresh_tokens_session_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "refresh_tokens_expiry_index" ON "refresh_tokens" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "devices_user_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "findings_check_photo_index" ON "findings" USING btree ("check_photo_id");--> statement-breakpoint
 CREATE INDEX "problem_reports_inspection_index" ON "problem_reports" USING btree ("inspection_id");--> statement-breakpoint
 CREATE INDEX "inspections_history_index" ON "inspections" USING btree ("org_id","local_date","started_at","id");--> statement-breakpoint
@@ -359,10 +440,24 @@ CREATE POLICY "allow_update" ON "organizations" AS PERMISSIVE FOR UPDATE TO "roo
 CREATE POLICY "allow_select" ON "users" AS PERMISSIVE FOR SELECT TO "roomtrue_app" USING (org_id = (select current_setting('app.org_id')::uuid));--> statement-breakpoint
 CREATE POLICY "allow_insert" ON "users" AS PERMISSIVE FOR INSERT TO "roomtrue_app" WITH CHECK (org_id = (select current_setting('app.org_id')::uuid) and (select current_setting('app.role') = 'admin'));--> statement-breakpoint
 CREATE POLICY "allow_update" ON "users" AS PERMISSIVE FOR UPDATE TO "roomtrue_app" USING (org_id = (select current_setting('app.org_id')::uuid) and (id = (select current_setting('app.user_id')::uuid) or (select current_setting('app.role') in ('manager', 'admin'))));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "audit_events" AS PERMISSIVE FOR SELECT TO "roomtrue_app" USING (org_id = (select current_setting('app.org_id')::uuid) and (select current_setting('app.role') = 'admin'));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "audit_events" AS PERMISSIVE FOR INSERT TO "roomtrue_app" WITH CHECK (org_id = (select current_setting('app.org_id')::uuid) and actor_id = (select current_setting('app.user_id')::uuid));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "copy_jobs" AS PERMISSIVE FOR SELECT TO "roomtrue_app" USING (org_id = (select current_setting('app.org_id')::uuid) and ((select current_setting('app.scope_all')::boolean) or listing_id in (select listing_id from listing_access where user_id = (select current_setting('app.user_id')::uuid))) and (select current_setting('app.role') in ('manager', 'admin')));--> statement-breakpoint
 CREATE POLICY "allow_insert" ON "copy_jobs" AS PERMISSIVE FOR INSERT TO "roomtrue_app" WITH CHECK (org_id = (select current_setting('app.org_id')::uuid) and ((select current_setting('app.scope_all')::boolean) or listing_id in (select listing_id from listing_access where user_id = (select current_setting('app.user_id')::uuid))) and (select current_setting('app.role') in ('manager', 'admin')));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "copy_targets" AS PERMISSIVE FOR SELECT TO "roomtrue_app" USING (org_id = (select current_setting('app.org_id')::uuid) and ((select current_setting('app.scope_all')::boolean) or listing_id in (select listing_id from listing_access where user_id = (select current_setting('app.user_id')::uuid))) and (select current_setting('app.role') in ('manager', 'admin')));--> statement-breakpoint
 CREATE POLICY "allow_insert" ON "copy_targets" AS PERMISSIVE FOR INSERT TO "roomtrue_app" WITH CHECK (org_id = (select current_setting('app.org_id')::uuid) and ((select current_setting('app.scope_all')::boolean) or listing_id in (select listing_id from listing_access where user_id = (select current_setting('app.user_id')::uuid))) and (select current_setting('app.role') in ('manager', 'admin')));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "password_reset_codes" AS PERMISSIVE FOR SELECT TO "roomtrue_app" USING (org_id = (select current_setting('app.org_id')::uuid) and (user_id = (select current_setting('app.user_id')::uuid) or (select current_setting('app.role') = 'admin')));--> statement-breakpoint
+CREATE POLICY "allow_delete" ON "password_reset_codes" AS PERMISSIVE FOR DELETE TO "roomtrue_app" USING (org_id = (select current_setting('app.org_id')::uuid) and (user_id = (select current_setting('app.user_id')::uuid) or (select current_setting('app.role') = 'admin')));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "sessions" AS PERMISSIVE FOR SELECT TO "roomtrue_app" USING (org_id = (select current_setting('app.org_id')::uuid) and (user_id = (select current_setting('app.user_id')::uuid) or (select current_setting('app.role') = 'admin')));--> statement-breakpoint
+CREATE POLICY "allow_delete" ON "sessions" AS PERMISSIVE FOR DELETE TO "roomtrue_app" USING (org_id = (select current_setting('app.org_id')::uuid) and (user_id = (select current_setting('app.user_id')::uuid) or (select current_setting('app.role') = 'admin')));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "user_credentials" AS PERMISSIVE FOR SELECT TO "roomtrue_app" USING (org_id = (select current_setting('app.org_id')::uuid) and (user_id = (select current_setting('app.user_id')::uuid) or (select current_setting('app.role') = 'admin')));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "user_credentials" AS PERMISSIVE FOR INSERT TO "roomtrue_app" WITH CHECK (org_id = (select current_setting('app.org_id')::uuid) and (user_id = (select current_setting('app.user_id')::uuid) or (select current_setting('app.role') = 'admin')));--> statement-breakpoint
+CREATE POLICY "allow_update" ON "user_credentials" AS PERMISSIVE FOR UPDATE TO "roomtrue_app" USING (org_id = (select current_setting('app.org_id')::uuid) and (user_id = (select current_setting('app.user_id')::uuid) or (select current_setting('app.role') = 'admin')));--> statement-breakpoint
+CREATE POLICY "allow_delete" ON "user_credentials" AS PERMISSIVE FOR DELETE TO "roomtrue_app" USING (org_id = (select current_setting('app.org_id')::uuid) and (user_id = (select current_setting('app.user_id')::uuid) or (select current_setting('app.role') = 'admin')));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "devices" AS PERMISSIVE FOR SELECT TO "roomtrue_app" USING ((org_id = (select current_setting('app.org_id')::uuid) and (user_id = (select current_setting('app.user_id')::uuid) or (select current_setting('app.role') = 'admin'))) or token = (select current_setting('app.device_token', true)));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "devices" AS PERMISSIVE FOR INSERT TO "roomtrue_app" WITH CHECK (org_id = (select current_setting('app.org_id')::uuid) and (user_id = (select current_setting('app.user_id')::uuid) or (select current_setting('app.role') = 'admin')));--> statement-breakpoint
+CREATE POLICY "allow_update" ON "devices" AS PERMISSIVE FOR UPDATE TO "roomtrue_app" USING (token = (select current_setting('app.device_token', true)));--> statement-breakpoint
+CREATE POLICY "allow_delete" ON "devices" AS PERMISSIVE FOR DELETE TO "roomtrue_app" USING (org_id = (select current_setting('app.org_id')::uuid) and (user_id = (select current_setting('app.user_id')::uuid) or (select current_setting('app.role') = 'admin')));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "check_photos" AS PERMISSIVE FOR SELECT TO "roomtrue_app" USING (org_id = (select current_setting('app.org_id')::uuid) and ((select current_setting('app.scope_all')::boolean) or listing_id in (select listing_id from listing_access where user_id = (select current_setting('app.user_id')::uuid))));--> statement-breakpoint
 CREATE POLICY "allow_insert" ON "check_photos" AS PERMISSIVE FOR INSERT TO "roomtrue_app" WITH CHECK (org_id = (select current_setting('app.org_id')::uuid) and ((select current_setting('app.scope_all')::boolean) or listing_id in (select listing_id from listing_access where user_id = (select current_setting('app.user_id')::uuid))));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "findings" AS PERMISSIVE FOR SELECT TO "roomtrue_app" USING (org_id = (select current_setting('app.org_id')::uuid) and ((select current_setting('app.scope_all')::boolean) or listing_id in (select listing_id from listing_access where user_id = (select current_setting('app.user_id')::uuid))));--> statement-breakpoint

@@ -1,5 +1,16 @@
 import { sql } from 'drizzle-orm';
-import { boolean, pgTable, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  foreignKey,
+  index,
+  pgTable,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+  type AnyPgColumn,
+  type ForeignKeyBuilder,
+} from 'drizzle-orm/pg-core';
 import { defineEnumCheck, naturalText, timestamptz } from './columns.ts';
 import {
   currentOrgId,
@@ -68,6 +79,7 @@ export const users = pgTable(
   (table) => [
     unique('users_org_id_id_key').on(table.orgId, table.id),
     uniqueIndex('users_email_key').on(sql`lower(${table.email})`),
+    index('users_order_index').on(table.orgId, table.displayName, table.id),
     defineEnumCheck('users_role_check', table.role, USER_ROLES),
     ...definePolicies({
       select: isInOrganization,
@@ -76,3 +88,11 @@ export const users = pgTable(
     }),
   ],
 );
+
+/** The policy condition of a table with `org_id` and `user_id` whose rows belong to one user. */
+export const isOwnerOrAdmin = sql`${isInOrganization} and (user_id = ${currentUserId} or ${hasAdminRole})`;
+
+/** The key is composite so that a row cannot name another organization's user. */
+export function defineUserForeignKey(name: string, orgId: AnyPgColumn, userId: AnyPgColumn): ForeignKeyBuilder {
+  return foreignKey({ name, columns: [orgId, userId], foreignColumns: [users.orgId, users.id] });
+}
