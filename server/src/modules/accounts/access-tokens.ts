@@ -7,23 +7,34 @@ import { UnauthorizedError } from '../../http/errors.ts';
 
 export const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
 
-const claimsSchema = z.object({ sub: z.string(), orgId: z.uuid(), role: z.enum(USER_ROLES), scopeAll: z.boolean() });
+const claimsSchema = z.object({
+  sub: z.string(),
+  sid: z.uuid().optional(),
+  orgId: z.uuid(),
+  role: z.enum(USER_ROLES),
+  scopeAll: z.boolean(),
+});
 
 type TokenDependencies = Pick<AppDependencies, 'clock' | 'settings'>;
 type TokenSubject = Pick<typeof users.$inferSelect, 'authSubject' | 'orgId' | 'role' | 'scopeAll'>;
 
-export function signAccessToken({ clock, settings }: TokenDependencies, user: TokenSubject): Promise<string> {
-  return new SignJWT({ orgId: user.orgId, role: user.role, scopeAll: user.scopeAll })
+export function signAccessToken(
+  { clock, settings }: TokenDependencies,
+  user: TokenSubject,
+  sessionId?: string,
+): Promise<string> {
+  return new SignJWT({ sid: sessionId, orgId: user.orgId, role: user.role, scopeAll: user.scopeAll })
     .setProtectedHeader({ alg: 'HS256' })
     .setSubject(user.authSubject)
     .setExpirationTime(addSeconds(clock.now(), ACCESS_TOKEN_LIFETIME_SECONDS))
     .sign(Buffer.from(settings.accessTokenSecret));
 }
 
-export async function verifyAccessToken(
+export async function verifyAuthorizationHeader(
   { clock, settings }: TokenDependencies,
-  accessToken: string,
+  authorizationHeader: string | undefined,
 ): Promise<z.infer<typeof claimsSchema>> {
+  const accessToken = authorizationHeader?.replace(/^Bearer /i, '') ?? '';
   try {
     const { payload } = await jwtVerify(accessToken, Buffer.from(settings.accessTokenSecret), {
       algorithms: ['HS256'],

@@ -4,14 +4,14 @@ import { organizations, users } from '../../db/schema/index.ts';
 import type { AppDependencies } from '../../dependencies.ts';
 import type { Principal } from '../../http/authorization.ts';
 import { UnauthorizedError } from '../../http/errors.ts';
-import { verifyAccessToken } from './access-tokens.ts';
+import { verifyAuthorizationHeader } from './access-tokens.ts';
 
 /** Verifies the bearer token, and compares its claims with the user's row so that a demotion applies at once. */
 export async function authenticateRequest(
   dependencies: AppDependencies,
   authorizationHeader: string | undefined,
 ): Promise<Principal> {
-  const claims = await verifyAccessToken(dependencies, authorizationHeader?.replace(/^Bearer /i, '') ?? '');
+  const claims = await verifyAuthorizationHeader(dependencies, authorizationHeader);
   const [row] = await withSystemTransaction(dependencies.database, (tx) =>
     tx
       .select({ user: users, subscriptionStatus: organizations.subscriptionStatus })
