@@ -1,0 +1,1 @@
+"""Randomized rooms, rendered inside Blender."""
