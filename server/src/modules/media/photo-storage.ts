@@ -24,14 +24,21 @@ export async function storePhoto(
   return { mediaKey, width, height };
 }
 
-/** Returns the mediaKey of an independent copy that belongs to the given listing. */
-export async function copyPhoto(
+/** Returns `photos`, each with the mediaKey of an independent copy that belongs to the given listing. */
+export async function copyPhotos<Photo extends StoredPhoto>(
   { tx, mediaStore }: TransactionContext,
   { orgId, listingId }: ListingScope,
-  sourceKey: string,
-): Promise<string> {
-  const mediaKey = createMediaKey();
-  await mediaStore.copyObject(sourceKey, mediaKey);
-  await tx.insert(mediaObjects).values({ key: mediaKey, orgId, listingId });
-  return mediaKey;
+  photos: Photo[],
+): Promise<Photo[]> {
+  const copies = await Promise.all(
+    photos.map(async (photo) => {
+      const mediaKey = createMediaKey();
+      await mediaStore.copyObject(photo.mediaKey, mediaKey);
+      return { ...photo, mediaKey };
+    }),
+  );
+  for (const { mediaKey } of copies) {
+    await tx.insert(mediaObjects).values({ key: mediaKey, orgId, listingId });
+  }
+  return copies;
 }

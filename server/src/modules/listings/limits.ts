@@ -1,0 +1,5 @@
+export const MAX_ROOMS_PER_LISTING = 40;
+export const MAX_SHOTS_PER_ROOM = 6;
+export const MAX_IGNORE_REGIONS_PER_SHOT = 8;
+export const MAX_ADDITIONAL_REFERENCES_PER_SHOT = 3;
+export const MAX_NAMES_PER_COPY = 200;

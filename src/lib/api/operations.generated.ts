@@ -1,0 +1,354 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+
+export const OPERATIONS = {
+  "signIn": {
+    "method": "post",
+    "path": "/api/v1/auth/sign-in",
+    "isPublic": true,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "refreshSession": {
+    "method": "post",
+    "path": "/api/v1/auth/refresh",
+    "isPublic": true,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "signOut": {
+    "method": "post",
+    "path": "/api/v1/auth/sign-out",
+    "isPublic": true,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "signInToConsole": {
+    "method": "post",
+    "path": "/api/v1/auth/console/sign-in",
+    "isPublic": true,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "refreshConsoleSession": {
+    "method": "post",
+    "path": "/api/v1/auth/console/refresh",
+    "isPublic": true,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "signOutOfConsole": {
+    "method": "post",
+    "path": "/api/v1/auth/console/sign-out",
+    "isPublic": true,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "changePassword": {
+    "method": "post",
+    "path": "/api/v1/auth/password-change",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "requestPasswordReset": {
+    "method": "post",
+    "path": "/api/v1/auth/password-reset-request",
+    "isPublic": true,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "resetPassword": {
+    "method": "post",
+    "path": "/api/v1/auth/password-reset",
+    "isPublic": true,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "getCurrentUser": {
+    "method": "get",
+    "path": "/api/v1/me",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "updateCurrentUser": {
+    "method": "patch",
+    "path": "/api/v1/me",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "listUsers": {
+    "method": "get",
+    "path": "/api/v1/users",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "createUser": {
+    "method": "post",
+    "path": "/api/v1/users",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "getUser": {
+    "method": "get",
+    "path": "/api/v1/users/{userId}",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "updateUser": {
+    "method": "patch",
+    "path": "/api/v1/users/{userId}",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "resetUserPassword": {
+    "method": "post",
+    "path": "/api/v1/users/{userId}/password-reset",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "updateUserAccess": {
+    "method": "patch",
+    "path": "/api/v1/users/{userId}/access",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "listUserListings": {
+    "method": "get",
+    "path": "/api/v1/users/{userId}/listings",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "listListingUsers": {
+    "method": "get",
+    "path": "/api/v1/listings/{listingId}/users",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "previewUserImport": {
+    "method": "post",
+    "path": "/api/v1/user-import/preview",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "importUsers": {
+    "method": "post",
+    "path": "/api/v1/user-import",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "requestDataDeletion": {
+    "method": "post",
+    "path": "/api/v1/me/deletion-request",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "listDeletionRequests": {
+    "method": "get",
+    "path": "/api/v1/deletion-requests",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "completeDeletionRequest": {
+    "method": "post",
+    "path": "/api/v1/deletion-requests/{userId}/completion",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "verifySetupLink": {
+    "method": "post",
+    "path": "/api/v1/setup-link/verification",
+    "isPublic": true,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "createOrganization": {
+    "method": "post",
+    "path": "/api/v1/organization",
+    "isPublic": true,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "getOrganization": {
+    "method": "get",
+    "path": "/api/v1/organization",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "updateOrganization": {
+    "method": "patch",
+    "path": "/api/v1/organization",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "updateSubscription": {
+    "method": "post",
+    "path": "/api/v1/organization/subscription",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "listListings": {
+    "method": "get",
+    "path": "/api/v1/listings",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "createListing": {
+    "method": "post",
+    "path": "/api/v1/listings",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "countListings": {
+    "method": "get",
+    "path": "/api/v1/listing-counts",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "getListing": {
+    "method": "get",
+    "path": "/api/v1/listings/{listingId}",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "updateListing": {
+    "method": "put",
+    "path": "/api/v1/listings/{listingId}",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "findTakenListingNames": {
+    "method": "post",
+    "path": "/api/v1/listing-name-checks",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "copyListing": {
+    "method": "post",
+    "path": "/api/v1/listings/{listingId}/copies",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "getCopyJob": {
+    "method": "get",
+    "path": "/api/v1/copy-jobs/{copyJobId}",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "listTimezones": {
+    "method": "get",
+    "path": "/api/v1/timezones",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "createRoom": {
+    "method": "post",
+    "path": "/api/v1/listings/{listingId}/rooms",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "updateRoom": {
+    "method": "put",
+    "path": "/api/v1/listings/{listingId}/rooms/{roomId}",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "deleteRoom": {
+    "method": "delete",
+    "path": "/api/v1/listings/{listingId}/rooms/{roomId}",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "reorderRooms": {
+    "method": "put",
+    "path": "/api/v1/listings/{listingId}/room-order",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "uploadReferenceShot": {
+    "method": "put",
+    "path": "/api/v1/listings/{listingId}/rooms/{roomId}/shots/{shotId}",
+    "isPublic": false,
+    "isMultipart": true,
+    "isBinaryResponse": false
+  },
+  "updateReferenceShot": {
+    "method": "patch",
+    "path": "/api/v1/listings/{listingId}/rooms/{roomId}/shots/{shotId}",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "deleteReferenceShot": {
+    "method": "delete",
+    "path": "/api/v1/listings/{listingId}/rooms/{roomId}/shots/{shotId}",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "deleteAdditionalReference": {
+    "method": "delete",
+    "path": "/api/v1/listings/{listingId}/additional-references/{additionalReferenceId}",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "getMedia": {
+    "method": "get",
+    "path": "/api/v1/media/{mediaKey}",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": true
+  },
+  "registerDevice": {
+    "method": "post",
+    "path": "/api/v1/devices/registration",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "unregisterDevice": {
+    "method": "post",
+    "path": "/api/v1/devices/unregistration",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  },
+  "listAuditEvents": {
+    "method": "get",
+    "path": "/api/v1/audit-events",
+    "isPublic": false,
+    "isMultipart": false,
+    "isBinaryResponse": false
+  }
+};
