@@ -18,11 +18,11 @@ export async function runNextJob(
   job: Job,
   fetchOptions: PgBoss.FetchOptions = {},
 ): Promise<boolean> {
-  const [queuedJob] = await boss.fetch<object>(job.name, fetchOptions);
+  const [queuedJob] = await boss.fetch<object>(job.name, { ...fetchOptions, includeMetadata: true });
   if (!queuedJob) return false;
 
   try {
-    await job.run(dependencies, queuedJob.data);
+    await job.run(dependencies, queuedJob.data, queuedJob.retryCount);
     // Completed jobs are deleted, not archived, so the queue's size depends on its backlog alone.
     await boss.deleteJob(job.name, queuedJob.id);
   } catch (error) {

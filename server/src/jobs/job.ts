@@ -4,11 +4,11 @@ import type { WorkerDependencies } from '../dependencies.ts';
 /** A kind of background work. `run` may be called again after a crash, so it must be idempotent. */
 export interface Job<Payload extends object = object> {
   name: string;
-  /** A `deadLetter` queue must precede this job in the job list. */
-  queueOptions: Pick<PgBoss.Queue, 'retryLimit' | 'retryDelay' | 'retryBackoff' | 'expireInSeconds' | 'deadLetter'>;
+  queueOptions: Pick<PgBoss.Queue, 'retryLimit' | 'retryDelay' | 'retryBackoff' | 'expireInSeconds'>;
   /** Cron expression in UTC. A scheduled run has an empty payload. */
   schedule?: string;
   /** A CPU-bound job runs on as many consumers as the worker has comparison threads. */
   isCpuBound?: boolean;
-  run(dependencies: WorkerDependencies, payload: Payload): Promise<void>;
+  /** `failureCount` is the number of earlier runs of this job that threw or expired. */
+  run(dependencies: WorkerDependencies, payload: Payload, failureCount: number): Promise<void>;
 }

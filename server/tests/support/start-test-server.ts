@@ -49,6 +49,13 @@ export async function startTestServer(options: TestServerOptions): Promise<TestS
   const database = createDatabase(options.databaseUrl, logger);
   const boss = createBoss(database);
 
+  let lastDrain = Promise.resolve();
+  async function drainQueues(): Promise<void> {
+    for (const job of allJobs) {
+      if (await server.runNextJob(job)) return drainQueues();
+    }
+  }
+
   const server: TestServer = {
     ...options,
     url,
@@ -62,10 +69,10 @@ export async function startTestServer(options: TestServerOptions): Promise<TestS
     pushSender: createFakePushSender(createLogger('silent')),
     settings: { publicUrl: url, accessTokenSecret: 'test'.repeat(8), requiresHttps: false, trustedProxies: [] },
     runNextJob: (job) => runNextJob(boss, server, job, { ignoreStartAfter: true }),
-    async runJobs() {
-      for (const job of allJobs) {
-        if (await server.runNextJob(job)) return server.runJobs();
-      }
+    runJobs() {
+      // Calls run in sequence, so that none returns while another still has a job active.
+      lastDrain = lastDrain.then(drainQueues);
+      return lastDrain;
     },
     async stop() {
       httpServer.close().closeAllConnections();

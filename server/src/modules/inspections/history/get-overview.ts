@@ -1,0 +1,62 @@
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { and, between, count, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import type { Transaction } from '../../../db/database.ts';
+import { inspections, listings, retakeRequests, rooms } from '../../../db/schema/index.ts';
+import type { RequestContext } from '../../../dependencies.ts';
+import type { Overview, OverviewQuery } from './schemas.ts';
+
+const MOST_FLAGGED_ROOM_COUNT = 5;
+
+function buildRangeCondition({ fromDate, toDate }: OverviewQuery): SQL | undefined {
+  return and(between(inspections.localDate, fromDate, toDate), isNotNull(inspections.submittedAt));
+}
+
+async function countInspectionsPerDay(tx: Transaction, query: OverviewQuery): Promise<Overview['days']> {
+  const rows = await tx
+    .select({
+      date: inspections.localDate,
+      inspectionCount: count(),
+      firstTimePassCount: sql`count(*) filter (where cardinality(${inspections.everFlaggedRoomIds}) = 0)`.mapWith(
+        Number,
+      ),
+    })
+    .from(inspections)
+    .where(buildRangeCondition(query))
+    .groupBy(inspections.localDate);
+
+  return eachDayOfInterval({ start: parseISO(query.fromDate), end: parseISO(query.toDate) })
+    .map((day) => lightFormat(day, 'yyyy-MM-dd'))
+    .map((date) => rows.find((row) => row.date === date) ?? { date, inspectionCount: 0, firstTimePassCount: 0 });
+}
+
+function listMostFlaggedRooms(tx: Transaction, query: OverviewQuery): Promise<Overview['mostFlaggedRooms']> {
+  const flags = tx
+    .select({ roomId: sql<string>`unnest(${inspections.everFlaggedRoomIds})`.as('flagged_room_id') })
+    .from(inspections)
+    .where(buildRangeCondition(query))
+    .as('flags');
+  const topRooms = tx
+    .select({ roomId: flags.roomId, flaggedCount: count().as('flagged_count') })
+    .from(flags)
+    .groupBy(sql`${flags.roomId}`)
+    .orderBy(desc(count()), sql`${flags.roomId}`)
+    .limit(MOST_FLAGGED_ROOM_COUNT)
+    .as('top_rooms');
+
+  return tx
+    .select({ roomId: rooms.id, roomName: rooms.name, listingName: listings.name, flaggedCount: topRooms.flaggedCount })
+    .from(topRooms)
+    .innerJoin(rooms, eq(rooms.id, topRooms.roomId))
+    .innerJoin(listings, eq(listings.id, rooms.listingId))
+    .orderBy(desc(topRooms.flaggedCount), listings.name);
+}
+
+export async function getOverview({ tx }: RequestContext, query: OverviewQuery): Promise<Overview> {
+  return {
+    days: await countInspectionsPerDay(tx, query),
+    openRetakeCount: await tx.$count(retakeRequests, eq(retakeRequests.status, 'open')),
+    mostFlaggedRooms: await listMostFlaggedRooms(tx, query),
+  };
+}
