@@ -2,18 +2,21 @@
 import type { LocalPhoto } from '@/services/photo-processor';
 
 import { deleteEntries, enqueueOperation } from './entries';
+import type { OpenQueue } from './open-queue';
 import type { QueueEntry } from './records';
 import { saveRecord } from './storage/record-storage';
 import type { UploadQueue } from './upload-queue';
 import { isFailed } from './upload-state';
 
-export function retryEntries(queue: UploadQueue, entryIds: string[]): Promise<void> {
-  return queue.runExclusive(async () => {
-    const failedEntries = queue.store.getState().entries.filter(isFailed);
-    for (const entry of failedEntries.filter(({ id }) => entryIds.includes(id))) {
-      await saveRecord(queue, 'entries', { ...entry, refusalCount: 0, refusalCode: null });
+/** Returns the failed ones among `entries` to the queue, and sends it without waiting for any backoff. */
+export async function retryEntries(queue: OpenQueue, entries: QueueEntry[]): Promise<void> {
+  const entryIds = new Set(entries.map(({ id }) => id));
+  await queue.runExclusive(async () => {
+    for (const entry of queue.store.getState().entries.filter(isFailed)) {
+      if (entryIds.has(entry.id)) await saveRecord(queue, 'entries', { ...entry, refusalCount: 0, refusalCode: null });
     }
   });
+  queue.sender.restart();
 }
 
 export async function replacePhoto(queue: UploadQueue, entry: QueueEntry, photo: LocalPhoto): Promise<void> {

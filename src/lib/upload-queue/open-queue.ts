@@ -51,8 +51,8 @@ function restartOnForeground(queue: OpenQueue): () => void {
 
 /** Loads the queue of `userId` and sends it until `signal` is aborted. */
 export async function openQueue(options: Pick<UploadQueue, 'userId' | 'services' | 'signal'>): Promise<OpenQueue> {
-  const { userId, services, signal } = options;
-  const loadedQueue = createUploadQueue(options, await loadRecords(services.keyValueStorage, userId));
+  const { services, signal } = options;
+  const loadedQueue = createUploadQueue(options, await loadRecords(options));
   const mediaKeys = await services.photoFiles.listFileNames(getReferenceDirectory(loadedQueue));
   loadedQueue.store.setState({ storedMediaKeys: new Set(mediaKeys) });
   await deleteUnusedData(loadedQueue).catch((error: unknown) => reportUnexpectedError(services, error));

@@ -10,7 +10,7 @@ import { toSnapshotListing } from './stored-listings';
 /** Resolves with the id of the new inspection, which is pinned to `listing.snapshot`. */
 export async function startInspection(queue: UploadQueue, listing: SnapshotListing): Promise<string> {
   const inspectionId = queue.services.createUuid();
-  await enqueueOperation(queue, { type: 'startInspection', inspectionId, listing: toSnapshotListing(listing) });
+  await enqueueOperation(queue, { type: 'startInspection', inspectionId, listing });
   void prefetchReferences(queue);
   return inspectionId;
 }

@@ -1,3 +1,57 @@
 import type { Translation } from '../translation';
 
-export const uploads: Translation<'uploads'> = {};
+export const uploads: Translation<'uploads'> = {
+  title: 'Subidas',
+  waiting: {
+    photos_one: '{{count}} foto pendiente de subir',
+    photos_other: '{{count}} fotos pendientes de subir',
+    items_one: '{{count}} elemento pendiente de subir',
+    items_other: '{{count}} elementos pendientes de subir',
+  },
+  failed: {
+    photos_one: 'No se pudo subir {{count}} foto',
+    photos_other: 'No se pudieron subir {{count}} fotos',
+    items_one: 'No se pudo subir {{count}} elemento',
+    items_other: 'No se pudieron subir {{count}} elementos',
+  },
+  savedOnPhone_one: 'Se guardó en este teléfono.',
+  savedOnPhone_other: 'Se guardaron en este teléfono.',
+  seeReason: 'Mira el motivo y resuélvelo.',
+  status: {
+    uploading: 'Subiendo. Puedes seguir trabajando.',
+    failed: 'No se perdió nada. Elige abajo qué hacer.',
+    offline: 'No tienes conexión. Todo está guardado en este teléfono y se subirá cuando vuelva.',
+    connection: 'No hay conexión con el servidor. Todo está guardado en este teléfono y Roomtrue seguirá intentándolo.',
+    captive_portal: 'Puede que este wifi pida iniciar sesión. Abre el navegador o usa datos móviles.',
+    server: 'El servidor tiene problemas. Todo está guardado en este teléfono y Roomtrue seguirá intentándolo.',
+    unauthorized: 'Vuelve a iniciar sesión para continuar. Todo está guardado en este teléfono.',
+    subscription_canceled: 'En pausa porque se canceló la suscripción. Contacta a tu administrador.',
+  },
+  uploadState: { queued: 'En espera', uploading: 'Subiendo', failed: 'Error' },
+  operations: {
+    startInspection: 'Inicio de la inspección',
+    submitInspection: 'Inspección enviada',
+    discardInspection: 'Inspección descartada',
+  },
+  progress: 'Progreso de la subida',
+  sentPercent: '{{percent}} enviado',
+  needsAttention: 'Requiere tu atención',
+  uploadNow: 'Subir ahora',
+  shootAgain: 'Tomar otra',
+  remove: 'Quitar',
+  removal: {
+    title: '¿Quitar esta subida?',
+    message: 'Solo existe en este teléfono y se eliminará para siempre.',
+    withSubmission: 'La foto se eliminará para siempre. La inspección se reabrirá y tendrás que enviarla de nuevo.',
+    withPhotos_one: 'La inspección y su foto solo existen en este teléfono y se eliminarán para siempre.',
+    withPhotos_other: 'La inspección y sus {{count}} fotos solo existen en este teléfono y se eliminarán para siempre.',
+    confirm: 'Eliminar',
+  },
+  fileMissing: 'Esta foto ya no está en el teléfono. Toma otra.',
+  empty: {
+    title: 'Todo está subido',
+    description: 'Las fotos que tomes sin conexión esperan aquí y se suben solas.',
+  },
+  referencePhoto: 'Foto de referencia',
+  saveFailed: 'No se pudo guardar en este teléfono. Libera espacio e inténtalo de nuevo.',
+};

@@ -1,0 +1,1 @@
+export { ReplacePhotoScreen as default } from '@/features/uploads/replace-photo-screen';
