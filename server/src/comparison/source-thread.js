@@ -1,0 +1,6 @@
+// Thread entry for running from source, in development and tests: a worker thread does not inherit tsx's loader.
+import { register } from 'tsx/esm/api';
+
+register();
+
+export const { compareImages } = await import('./index.ts');
