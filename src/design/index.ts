@@ -20,6 +20,7 @@ export { UnderlineTabs } from './controls/underline-tabs';
 export { Callout } from './feedback/callout';
 export { EmptyState } from './feedback/empty-state';
 export { ErrorState } from './feedback/error-state';
+export { FormSkeleton } from './feedback/form-skeleton';
 export { ListSkeleton } from './feedback/list-skeleton';
 export { NoAccessState } from './feedback/no-access-state';
 export { OfflineState } from './feedback/offline-state';
@@ -51,6 +52,7 @@ export { confirmAction } from './overlays/confirm-action';
 export { MenuButton } from './overlays/menu-button';
 export { OverlayProvider } from './overlays/overlay-provider';
 export { Sheet } from './overlays/sheet';
+export { SheetList } from './overlays/sheet-list';
 export { showToast } from './overlays/show-toast';
 export { useDiscardGuard } from './overlays/use-discard-guard';
 
@@ -67,6 +69,7 @@ export { navigateBack } from './screen/navigate-back';
 export { Screen } from './screen/screen';
 export { ScreenList } from './screen/screen-list';
 export { ScreenScrollView } from './screen/screen-scroll-view';
+export { useContentStyle } from './screen/use-content-style';
 
 export { createStyles } from './theme/create-styles';
 export { DarkTheme } from './theme/dark-theme';

@@ -1,5 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../controls/icon-button';
@@ -10,9 +10,10 @@ interface MenuButtonProps {
   actions: readonly MenuAction[];
   /** Distinguishes several menu buttons on one screen. */
   accessibilityLabel?: string;
+  variant?: ComponentProps<typeof IconButton>['variant'];
 }
 
-export function MenuButton({ title, actions, accessibilityLabel }: MenuButtonProps): ReactElement {
+export function MenuButton({ title, actions, accessibilityLabel, variant }: MenuButtonProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -20,6 +21,7 @@ export function MenuButton({ title, actions, accessibilityLabel }: MenuButtonPro
     <>
       <IconButton
         icon={Ellipsis}
+        variant={variant}
         label={accessibilityLabel ?? t('design.moreActions')}
         onPress={() => setIsOpen(true)}
       />

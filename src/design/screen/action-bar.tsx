@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '../content/text';
 import { ButtonRow } from '../controls/button-row';
+import { Callout } from '../feedback/callout';
 import { useSurface } from '../layout/surface';
 import { useLayout } from '../layout/use-layout';
 import { spacing } from '../theme/metrics';
@@ -12,10 +13,12 @@ import { useTheme } from '../theme/use-theme';
 
 interface ActionBarProps {
   children: ReactNode;
+  /** Why the action failed, shown above the buttons. */
+  error?: string;
   note?: string;
 }
 
-export function ActionBar({ children, note }: ActionBarProps): ReactElement {
+export function ActionBar({ children, error, note }: ActionBarProps): ReactElement {
   const { colors } = useTheme();
   const backgroundColor = colors[useSurface()];
   const { gutter, maxContentWidth } = useLayout();
@@ -25,6 +28,7 @@ export function ActionBar({ children, note }: ActionBarProps): ReactElement {
     <View style={{ paddingBottom: insets.bottom + spacing.md, backgroundColor }}>
       <LinearGradient colors={[`${backgroundColor}00`, backgroundColor]} style={styles.gradient} />
       <View style={[styles.content, { maxWidth: maxContentWidth, paddingHorizontal: gutter }]}>
+        {error !== undefined && <Callout tone="critical" message={error} />}
         <ButtonRow>{children}</ButtonRow>
         {note !== undefined && (
           <Text variant="detail" color="muted" align="center">

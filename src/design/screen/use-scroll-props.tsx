@@ -1,11 +1,9 @@
 import { use, useState } from 'react';
 import { RefreshControl, type ScrollViewProps } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useLayout } from '../layout/use-layout';
-import { spacing } from '../theme/metrics';
 import { useTheme } from '../theme/use-theme';
 import { ScrollContext } from './scroll-context';
+import { useContentStyle } from './use-content-style';
 
 /** The refresh indicator stays visible until a returned promise settles. */
 export type RefreshHandler = () => unknown;
@@ -15,8 +13,7 @@ const DIVIDER_SCROLL_OFFSET = 4;
 /** Returns the props that every vertical scroll container of a `Screen` shares. */
 export function useScrollProps(onRefresh?: RefreshHandler): ScrollViewProps {
   const { colors } = useTheme();
-  const { gutter, maxContentWidth } = useLayout();
-  const insets = useSafeAreaInsets();
+  const contentContainerStyle = useContentStyle();
   const setIsScrolled = use(ScrollContext);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -38,13 +35,6 @@ export function useScrollProps(onRefresh?: RefreshHandler): ScrollViewProps {
         progressBackgroundColor={colors.floating}
       />
     ),
-    contentContainerStyle: {
-      flexGrow: 1,
-      alignSelf: 'center',
-      width: '100%',
-      maxWidth: maxContentWidth,
-      paddingHorizontal: gutter,
-      paddingBottom: insets.bottom + spacing.lg,
-    },
+    contentContainerStyle,
   };
 }

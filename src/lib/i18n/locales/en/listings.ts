@@ -73,7 +73,6 @@ export const listings = {
     noRoomsReporter: 'A manager still has to set up this listing.',
     addRooms: 'Add rooms',
     recentInspections: 'Recent inspections',
-    noInspections: 'No inspections yet.',
   },
   offlineSave: {
     title: 'Save for offline',
@@ -145,5 +144,6 @@ export const listings = {
     finished_other: '{{count}} listings created',
     statuses: { pending: 'Waiting', created: 'Created', name_taken: 'Name taken', failed: 'Failed' },
     open: 'Open listing',
+    backToListings: 'Back to listings',
   },
 } as const;

@@ -75,7 +75,6 @@ export const listings: Translation<'listings'> = {
     noRoomsReporter: 'Un gerente todavía tiene que configurar esta unidad.',
     addRooms: 'Añadir habitaciones',
     recentInspections: 'Inspecciones recientes',
-    noInspections: 'Aún no hay inspecciones.',
   },
   offlineSave: {
     title: 'Guardar sin conexión',
@@ -148,5 +147,6 @@ export const listings: Translation<'listings'> = {
     finished_other: '{{count}} unidades creadas',
     statuses: { pending: 'En espera', created: 'Creada', name_taken: 'Nombre en uso', failed: 'Falló' },
     open: 'Abrir unidad',
+    backToListings: 'Volver a las unidades',
   },
 };

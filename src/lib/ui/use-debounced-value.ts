@@ -1,0 +1,16 @@
+import { useEffect, useState } from 'react';
+
+const DEBOUNCE_DELAY_MS = 250;
+
+/** Returns `value` once it has stopped changing, so that typing sends one request instead of one per key. */
+export function useDebouncedValue(value: string): string {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+
+  useEffect(() => {
+    if (value === debouncedValue) return;
+    const timer = setTimeout(() => setDebouncedValue(value), DEBOUNCE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [value, debouncedValue]);
+
+  return debouncedValue;
+}
