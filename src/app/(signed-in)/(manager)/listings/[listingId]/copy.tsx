@@ -1,0 +1,1 @@
+export { CopyListingScreen as default } from '@/features/listings/copy/copy-listing-screen';

@@ -1,0 +1,1 @@
+export { ReferenceCameraScreen as default } from '@/features/rooms/shots/reference-camera-screen';

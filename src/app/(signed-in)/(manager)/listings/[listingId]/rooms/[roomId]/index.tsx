@@ -1,0 +1,1 @@
+export { RoomEditScreen as default } from '@/features/rooms/edit/room-edit-screen';

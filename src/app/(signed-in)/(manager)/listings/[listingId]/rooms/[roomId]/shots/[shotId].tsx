@@ -1,0 +1,1 @@
+export { IgnoreRegionsScreen as default } from '@/features/rooms/ignore-regions/ignore-regions-screen';

@@ -1,0 +1,102 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { ActionBar, Button, FormTextField, navigateBack, ScreenScrollView, showToast, useDiscardGuard } from '@/design';
+import { getErrorMessage, hasProblemCode, type ApiRequest, type Schemas } from '@/lib/api';
+import { SubscriptionBanner, useIsReadOnly } from '@/lib/subscription';
+import { useServices } from '@/services';
+
+import { createNameSchema, MAX_NAME_LENGTH } from '../name-schema';
+import { DeleteListingButton } from './delete-listing-button';
+import { TimezoneField } from './timezone-field';
+
+const MAX_ADDRESS_NOTE_LENGTH = 300;
+
+/** Edits `listing`, or creates a listing if it is omitted. */
+export function ListingForm({ listing }: { listing?: Schemas['Listing'] }): ReactElement {
+  const { t } = useTranslation();
+  const { apiClient, deviceLocale } = useServices();
+  const isReadOnly = useIsReadOnly();
+  const { control, formState, handleSubmit, setError } = useForm({
+    resolver: zodResolver(
+      z.object({ name: createNameSchema(t), addressNote: z.string().trim(), timezone: z.string() }),
+    ),
+    defaultValues: {
+      name: listing?.name ?? '',
+      addressNote: listing?.addressNote ?? '',
+      timezone: listing?.timezone ?? deviceLocale.getTimezone(),
+    },
+  });
+  const { allowLeave } = useDiscardGuard(formState.isDirty);
+
+  const saveMutation = useMutation({
+    mutationFn: (body: ApiRequest<'createListing'>['body']) =>
+      listing ? apiClient.updateListing({ path: { listingId: listing.id }, body }) : apiClient.createListing({ body }),
+    onSuccess: ({ id }) => {
+      allowLeave();
+      showToast(t('listings.form.saved'));
+      if (listing) navigateBack();
+      else router.replace(`/listings/${id}`);
+    },
+    onError: (error) => {
+      if (hasProblemCode(error, 'listing_name_taken'))
+        setError('name', { message: t('listings.form.nameTaken') }, { shouldFocus: true });
+    },
+  });
+  const submitForm = handleSubmit((values) =>
+    saveMutation.mutate({ ...values, addressNote: values.addressNote || null }),
+  );
+  const hasFormError = saveMutation.isError && !hasProblemCode(saveMutation.error, 'listing_name_taken');
+
+  function leaveDeletedListing(): void {
+    allowLeave();
+    showToast(t('listings.delete.done'));
+    router.dismissTo('/');
+  }
+
+  return (
+    <>
+      <ScreenScrollView gap="xl">
+        {isReadOnly && <SubscriptionBanner />}
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('listings.form.name')}
+          placeholder={t('listings.form.namePlaceholder')}
+          autoCapitalize="words"
+          maxLength={MAX_NAME_LENGTH}
+          hasCounter
+        />
+        <FormTextField
+          control={control}
+          name="addressNote"
+          label={t('listings.form.addressNote')}
+          placeholder={t('listings.form.addressNotePlaceholder')}
+          hint={t('listings.form.addressNoteHint')}
+          maxLength={MAX_ADDRESS_NOTE_LENGTH}
+          hasCounter
+          multiline
+        />
+        <Controller
+          control={control}
+          name="timezone"
+          render={({ field }) => <TimezoneField value={field.value} onChange={field.onChange} />}
+        />
+        {listing && !isReadOnly && <DeleteListingButton listing={listing} onDeleted={leaveDeletedListing} />}
+      </ScreenScrollView>
+      <ActionBar error={hasFormError ? getErrorMessage(saveMutation.error) : undefined}>
+        <Button
+          label={listing ? t('common.save') : t('listings.form.create')}
+          disabled={isReadOnly}
+          isLoading={saveMutation.isPending}
+          onPress={() => void submitForm()}
+        />
+      </ActionBar>
+    </>
+  );
+}
