@@ -28,6 +28,8 @@ export interface ShotProps extends ShotCaptionProps {
   /** Drawn over the preview. Absent in reference mode. */
   reference?: Size & Pick<PhotoProps, 'source'>;
   hint: string;
+  /** A message over the preview, which the user can dismiss. */
+  notice?: string;
   /** The shutter stays disabled until this settles. A rejection is shown as a failed capture. */
   onCapture: (photo: LocalPhoto) => Promise<void>;
 }
@@ -38,7 +40,7 @@ interface ViewfinderProps extends ShotProps {
 }
 
 export function Viewfinder(props: ViewfinderProps): ReactElement {
-  const { caption, position, reference, hint, onCapture, isTorchOn, onError } = props;
+  const { caption, position, reference, hint, notice, onCapture, isTorchOn, onError } = props;
   const { t } = useTranslation();
   const { camera, keepAwake } = useServices();
   const styles = useStyles();
@@ -49,6 +51,7 @@ export function Viewfinder(props: ViewfinderProps): ReactElement {
   const { isCapturing, captureError, capturePhoto } = useShutter(cameraRef, onCapture);
   const [isReady, setIsReady] = useState(false);
   const [isOverlayVisible, setIsOverlayVisible] = useState(true);
+  const [dismissedNotice, setDismissedNotice] = useState<string>();
   const [opacity, setOpacity] = useState(DEFAULT_OVERLAY_OPACITY);
 
   useEffect(() => {
@@ -83,6 +86,13 @@ export function Viewfinder(props: ViewfinderProps): ReactElement {
           )}
           <View style={[styles.edge, styles.top]}>
             <ShotCaption caption={caption} position={position} />
+            {notice !== undefined && notice !== dismissedNotice && (
+              <Callout
+                tone="warning"
+                message={notice}
+                action={{ label: t('camera.dismiss'), onPress: () => setDismissedNotice(notice) }}
+              />
+            )}
           </View>
           <View style={[styles.edge, styles.bottom]}>
             {captureError && (

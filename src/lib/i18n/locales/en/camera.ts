@@ -1,5 +1,6 @@
 export const camera = {
   close: 'Close camera',
+  dismiss: 'Got it',
   shutter: 'Take photo',
   turnTorchOn: 'Turn flashlight on',
   turnTorchOff: 'Turn flashlight off',

@@ -25,7 +25,7 @@ export const uploads = {
     unauthorized: 'Sign in again to continue. Everything is saved on this phone.',
     subscription_canceled: 'Paused because the subscription was canceled. Contact your administrator.',
   },
-  uploadState: { queued: 'Waiting', uploading: 'Uploading', failed: 'Failed' },
+  uploadState: { queued: 'Waiting', failed: 'Failed' },
   operations: {
     startInspection: 'Start of inspection',
     submitInspection: 'Submitted inspection',

@@ -2,6 +2,7 @@ import type { Translation } from '../translation';
 
 export const camera: Translation<'camera'> = {
   close: 'Cerrar la cámara',
+  dismiss: 'Entendido',
   shutter: 'Tomar foto',
   turnTorchOn: 'Encender la linterna',
   turnTorchOff: 'Apagar la linterna',

@@ -27,7 +27,7 @@ export const uploads: Translation<'uploads'> = {
     unauthorized: 'Vuelve a iniciar sesión para continuar. Todo está guardado en este teléfono.',
     subscription_canceled: 'En pausa porque se canceló la suscripción. Contacta a tu administrador.',
   },
-  uploadState: { queued: 'En espera', uploading: 'Subiendo', failed: 'Error' },
+  uploadState: { queued: 'En espera', failed: 'Error' },
   operations: {
     startInspection: 'Inicio de la inspección',
     submitInspection: 'Inspección enviada',

@@ -1,0 +1,1 @@
+export { InspectionCameraScreen as default } from '@/features/inspections/inspection-camera-screen';

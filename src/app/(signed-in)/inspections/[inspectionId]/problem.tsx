@@ -1,0 +1,1 @@
+export { ProblemReportScreen as default } from '@/features/inspections/problems/problem-report-screen';

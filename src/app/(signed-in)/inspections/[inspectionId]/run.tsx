@@ -1,0 +1,1 @@
+export { InspectionRunScreen as default } from '@/features/inspections/run/inspection-run-screen';
