@@ -1,7 +1,14 @@
-import type { ReviewServices } from '@/services/review-services';
+import type { ReviewServices, Sharing } from '@/services/review-services';
 
-export type FakeReviewServices = ReviewServices;
+import { FakeDatePicker } from './fake-date-picker';
+import { createFakePushGateway, type FakePushGateway } from './fake-push-gateway';
 
-export function createFakeReviewServices(): FakeReviewServices {
-  return {};
+export interface FakeReviewServices extends ReviewServices {
+  pushGateway: FakePushGateway;
+}
+
+export function createFakeReviewServices(
+  sharing: Sharing = { sharePdf: async () => undefined, shareText: async () => undefined },
+): FakeReviewServices {
+  return { pushGateway: createFakePushGateway(), sharing, DatePicker: FakeDatePicker };
 }
