@@ -1,1 +1,21 @@
-export const history = {} as const;
+export const history = {
+  title: 'History',
+  searchAll: 'Search by listing or person',
+  searchOwn: 'Search by listing',
+  emptyTitle: 'No inspections yet',
+  emptyAll: 'Every inspection is kept here, with its photos, times and people.',
+  emptyOwn: 'Every inspection you do is kept here, with its photos and times.',
+  noResultsTitle: 'No inspections match',
+  noResultsDescription: 'Try another name, or remove a filter.',
+  clearAll: 'Show all inspections',
+  removeFilter: 'Remove filter: {{value}}',
+  status: 'Status',
+  person: 'Person',
+  dates: {
+    title: 'Dates',
+    from: 'From {{date}}',
+    to: 'To {{date}}',
+    lastDays: 'Last {{dayCount}} days',
+    apply: 'Show these dates',
+  },
+} as const;

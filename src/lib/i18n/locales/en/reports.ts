@@ -1,1 +1,19 @@
-export const reports = {} as const;
+export const reports = {
+  title: 'Share report',
+  includeProblemReports: 'Include notes and problems',
+  includeProblemReportsDetail: 'What staff reported during the inspection',
+  pdf: 'Send as PDF',
+  pdfDetail: 'A file to keep or print',
+  link: 'Send a link',
+  linkDetail: 'Anyone with it can open the report for 7 days',
+  activeLinks: 'Active links',
+  linksFailed: 'Active links couldn’t be loaded.',
+  expires: 'Expires {{day}}, {{time}}',
+  createdBy: 'By {{name}}',
+  createdByWithProblemReports: 'By {{name}} · With notes',
+  revoke: 'Revoke',
+  revokeLabel: 'Revoke link: {{expiry}}',
+  revokeTitle: 'Revoke this link?',
+  revokeMessage: 'Nobody will be able to open the report or its photos with it.',
+  revoked: 'Link revoked',
+} as const;

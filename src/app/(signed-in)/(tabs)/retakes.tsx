@@ -1,0 +1,1 @@
+export { RetakeInboxScreen as default } from '@/features/retakes/retake-inbox-screen';

@@ -1,0 +1,1 @@
+export { InspectionReviewScreen as default } from '@/features/review/inspection-review-screen';

@@ -1,0 +1,1 @@
+export { RoomCheckScreen as default } from '@/features/review/rooms/room-check-screen';

@@ -1,0 +1,1 @@
+export { RetakeScreen as default } from '@/features/retakes/retake-screen';
