@@ -1,10 +1,11 @@
+import { sql } from 'drizzle-orm';
 import { bigint, boolean, index, integer, jsonb, pgTable, real, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { users } from './accounts.ts';
 import { defineEnumCheck, timestamptz } from './columns.ts';
 import { inspections, retakeRequests, roomChecks } from './inspections.ts';
 import { defineListingForeignKey, defineParentForeignKey, listingScopeColumns } from './listings.ts';
 import { mediaObjects, photoColumns } from './media.ts';
-import { definePolicies, isInScope } from './policies.ts';
+import { definePolicies, hasAdminRole, isInOrganization, isInScope } from './policies.ts';
 import { additionalReferences, referenceShots, rooms } from './references.ts';
 
 export const COMPARISON_STATUSES = ['comparing', 'passed', 'flagged', 'error'] as const;
@@ -103,6 +104,7 @@ export const problemReports = pgTable(
     defineParentForeignKey('problem_reports_room_fk', [table.listingId, table.roomId], rooms),
     defineEnumCheck('problem_reports_kind_check', table.kind, PROBLEM_KINDS),
     index('problem_reports_inspection_index').on(table.inspectionId),
-    ...definePolicies({ select: isInScope, insert: isInScope }),
+    // Completing a data deletion, which an administrator can do, redacts the user's name in `note`.
+    ...definePolicies({ select: isInScope, insert: isInScope, update: sql`${isInOrganization} and ${hasAdminRole}` }),
   ],
 );
