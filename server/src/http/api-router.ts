@@ -23,6 +23,7 @@ export function createApiRouter(
     // Authentication precedes reading the body, so an anonymous caller cannot make the server buffer an upload.
     const principal = await authenticateRequest(dependencies, request.get('Authorization'));
     assertRouteAccess(route, principal);
+    await route.consumeRateLimit?.(dependencies, principal.user.id);
     const input = await readRouteInput(route, request, response);
 
     const { user } = principal;

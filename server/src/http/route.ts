@@ -45,6 +45,8 @@ export interface AccessRule {
   /** Without this, a canceled subscription rejects every method but GET. */
   allowsCanceledSubscription?: boolean;
   allowsTemporaryPassword?: boolean;
+  /** Runs before the handler's transaction, so a request that is rolled back still counts. */
+  consumeRateLimit?(dependencies: AppDependencies, userId: string): Promise<void>;
 }
 
 type AnyRouteDefinition<Context> = RouteDefinition<Context, z.ZodObject, z.ZodObject, z.ZodType, ResponseDeclaration>;

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { hash } from '@node-rs/argon2';
 import { withSystemTransaction, type AuthenticatedUser } from '../../src/db/database.ts';
 import { listingAccess, organizations, userCredentials, users, type UserRole } from '../../src/db/schema/index.ts';
+import { startSession } from '../../src/modules/accounts/auth/sessions.ts';
+import { hashPassword } from '../../src/modules/accounts/passwords.ts';
+import { getUserRow } from '../../src/modules/accounts/users/user-rows.ts';
 import type { TestServer } from './start-test-server.ts';
 
 const password = randomUUID();
-const passwordHash = await hash(password);
+const passwordHash = await hashPassword(password);
 
 export interface TestUser extends AuthenticatedUser {
   displayName: string;
@@ -54,4 +56,15 @@ export async function createOrganization(server: TestServer): Promise<TestOrgani
     manager: await createUser(server, { orgId, role: 'manager', displayName: 'Dana Okafor' }),
     reporter: await createUser(server, { orgId, role: 'reporter', displayName: 'Marta Ruiz' }),
   };
+}
+
+/** Starts an app session without the cost of verifying a password. */
+export async function createSession(
+  server: TestServer,
+  user: { id: string },
+): Promise<{ accessToken: string; refreshToken: string }> {
+  const { accessToken, refreshToken } = await withSystemTransaction(server.database, async (tx) =>
+    startSession({ ...server, tx }, await getUserRow(tx, user.id), 'app'),
+  );
+  return { accessToken, refreshToken };
 }

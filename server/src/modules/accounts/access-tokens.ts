@@ -9,7 +9,7 @@ export const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
 
 const claimsSchema = z.object({
   sub: z.string(),
-  sid: z.uuid().optional(),
+  sid: z.uuid(),
   orgId: z.uuid(),
   role: z.enum(USER_ROLES),
   scopeAll: z.boolean(),
@@ -21,7 +21,7 @@ type TokenSubject = Pick<typeof users.$inferSelect, 'authSubject' | 'orgId' | 'r
 export function signAccessToken(
   { clock, settings }: TokenDependencies,
   user: TokenSubject,
-  sessionId?: string,
+  sessionId: string,
 ): Promise<string> {
   return new SignJWT({ sid: sessionId, orgId: user.orgId, role: user.role, scopeAll: user.scopeAll })
     .setProtectedHeader({ alg: 'HS256' })

@@ -1,12 +1,12 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { withSystemTransaction } from '../../db/database.ts';
-import { organizations, users } from '../../db/schema/index.ts';
+import { organizations, sessions, users } from '../../db/schema/index.ts';
 import type { AppDependencies } from '../../dependencies.ts';
 import type { Principal } from '../../http/authorization.ts';
 import { UnauthorizedError } from '../../http/errors.ts';
 import { verifyAuthorizationHeader } from './access-tokens.ts';
 
-/** Verifies the bearer token, and compares its claims with the user's row so that a demotion applies at once. */
+/** Verifies the bearer token against its session and its user's row, so a revocation or demotion applies at once. */
 export async function authenticateRequest(
   dependencies: AppDependencies,
   authorizationHeader: string | undefined,
@@ -15,12 +15,13 @@ export async function authenticateRequest(
   const [row] = await withSystemTransaction(dependencies.database, (tx) =>
     tx
       .select({ user: users, subscriptionStatus: organizations.subscriptionStatus })
-      .from(users)
+      .from(sessions)
+      .innerJoin(users, eq(users.id, sessions.userId))
       .innerJoin(organizations, eq(organizations.id, users.orgId))
-      .where(eq(users.authSubject, claims.sub)),
+      .where(and(eq(sessions.id, claims.sid), eq(users.authSubject, claims.sub))),
   );
   if (!row?.user.active || row.user.role !== claims.role || row.user.scopeAll !== claims.scopeAll) {
-    throw new UnauthorizedError('access_token_stale', `the claims of sub=${claims.sub} no longer match the user`);
+    throw new UnauthorizedError('access_token_stale', `sid=${claims.sid} is revoked, or its claims are outdated`);
   }
 
   const { id, orgId, role, scopeAll, temporaryPasswordExpiresAt } = row.user;

@@ -10,7 +10,7 @@ import type { PasswordChange } from './schemas.ts';
 /** Revokes every session of the caller except `sessionId`. */
 export async function changePassword(
   context: RequestContext,
-  sessionId: string | undefined,
+  sessionId: string,
   { currentPassword = '', newPassword }: PasswordChange,
 ): Promise<CurrentUser> {
   const { tx, user } = context;

@@ -2,6 +2,7 @@ import { definePublicRoute, defineRoute, type Route } from '../../../http/route.
 import { verifyAuthorizationHeader } from '../access-tokens.ts';
 import { currentUserSchema } from '../users/schemas.ts';
 import { changePassword } from './change-password.ts';
+import { consumeRateLimit } from './rate-limits.ts';
 import { requestPasswordReset, resetPassword } from './reset-password.ts';
 import { passwordChangeSchema, passwordResetRequestSchema, passwordResetSchema } from './schemas.ts';
 
@@ -15,6 +16,7 @@ export const passwordRoutes: Route[] = [
     minimumRole: 'reporter',
     allowsTemporaryPassword: true,
     allowsCanceledSubscription: true,
+    consumeRateLimit: (dependencies, userId) => consumeRateLimit(dependencies, 'passwordChangePerUser', [userId]),
     body: passwordChangeSchema,
     response: currentUserSchema,
     async handler(context, { body, request }) {

@@ -48,10 +48,10 @@ function getColumnIndexes(labels: string[]): Map<ColumnName, number> {
   return columnIndexes;
 }
 
-function findSyntaxError(row: string[], columnCount: number, hasQuoteError: boolean): ImportError | undefined {
+function findSyntaxError(row: string[], labels: string[], hasQuoteError: boolean): ImportError | undefined {
   if (hasQuoteError) return { code: 'quote_invalid', value: '' };
 
-  const extraCell = row.slice(columnCount).find(Boolean);
+  const extraCell = row.slice(labels.findLastIndex(Boolean) + 1).find(Boolean);
   return extraCell ? { code: 'cell_without_header', value: extraCell } : undefined;
 }
 
@@ -82,7 +82,7 @@ export function readCsv(text: string): { records: CsvRecord[]; ignoredColumns: s
     records: rows.map(([rowIndex, row]) => ({
       rowNumber: rowIndex + 1,
       cells: Object.fromEntries(columnIndexes.map(([columnName, index]) => [columnName, row[index]])),
-      syntaxError: findSyntaxError(row, header.labels.length, quoteErrorRowIndexes.has(rowIndex)),
+      syntaxError: findSyntaxError(row, header.labels, quoteErrorRowIndexes.has(rowIndex)),
     })),
     ignoredColumns: header.labels.filter((label) => label && !findColumnName(label)),
   };

@@ -4,7 +4,9 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { lightFormat } from 'date-fns/lightFormat';
 import Papa from 'papaparse';
 import { withUserTransaction, type AuthenticatedUser, type Database } from '../../../db/database.ts';
+import type { RequestContext } from '../../../dependencies.ts';
 import type { ResponseWriter } from '../../../http/route.ts';
+import { recordAuditEvent } from '../../audit/record-audit-event.ts';
 import type { InspectionSummary } from '../schemas.ts';
 import { listInspections } from './list-inspections.ts';
 import type { HistoryFilter, HistoryQuery } from './schemas.ts';
@@ -58,7 +60,8 @@ async function* generateCsv(
 }
 
 /** Streams one page per transaction, so memory is constant and a slow client holds no database connection. */
-export function exportInspections(user: AuthenticatedUser, filter: HistoryFilter): ResponseWriter {
+export async function exportInspections(context: RequestContext, filter: HistoryFilter): Promise<ResponseWriter> {
+  await recordAuditEvent(context, { action: 'history_exported' });
   return (response, { database }) =>
-    pipeline(generateCsv(database, user, filter), response.attachment('inspections.csv'));
+    pipeline(generateCsv(database, context.user, filter), response.attachment('inspections.csv'));
 }

@@ -27,7 +27,7 @@ export const historyRoutes: Route[] = [
     minimumRole: 'admin',
     query: historyFilterSchema,
     response: { mediaType: 'text/csv' },
-    handler: async ({ user }, { query }) => exportInspections(user, query),
+    handler: (context, { query }) => exportInspections(context, query),
   }),
   defineRoute({
     operationId: 'getOverview',

@@ -1,0 +1,67 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import { z } from 'zod';
+import { systemClock as clock } from './clock.ts';
+import { databaseConfigSchema, parseConfig, publicUrlConfigSchema } from './config.ts';
+import { createDatabase, type Database } from './db/database.ts';
+import { SUBSCRIPTION_STATUSES } from './db/schema/index.ts';
+import { createLogger } from './logger.ts';
+import { migrateDatabase } from './migrate.ts';
+import { setSubscription } from './modules/accounts/organizations/set-subscription.ts';
+import { createSetupLink } from './modules/accounts/organizations/setup.ts';
+
+const USAGE = `Commands:
+  migrate
+      Apply pending database migrations.
+  create-setup-link
+      Print a single-use link, valid for 7 days, at which an administrator creates an organization.
+  set-subscription <organization id | email of one of its users> <${SUBSCRIPTION_STATUSES.join(' | ')}>
+      Set the subscription status of an organization.`;
+
+const commandSchema = z.union([
+  z.tuple([z.literal('migrate')]),
+  z.tuple([z.literal('create-setup-link')]),
+  z.tuple([z.literal('set-subscription'), z.string(), z.enum(SUBSCRIPTION_STATUSES)]),
+]);
+
+/** Returns the line to print. */
+async function runCommand(database: Database, command: z.infer<typeof commandSchema>): Promise<string> {
+  switch (command[0]) {
+    case 'migrate':
+      await migrateDatabase(database);
+      return 'The database is up to date.';
+    case 'create-setup-link':
+      return createSetupLink({ database, clock }, parseConfig(publicUrlConfigSchema).PUBLIC_URL);
+    case 'set-subscription': {
+      const [, idOrEmail, newStatus] = command;
+      const { id, name, subscriptionStatus } = await setSubscription({ database, clock }, idOrEmail, newStatus);
+      return `${name} (${id}): ${subscriptionStatus} -> ${newStatus}`;
+    }
+  }
+}
+
+async function runCli(commandArguments: string[]): Promise<void> {
+  const { data: command } = commandSchema.safeParse(commandArguments);
+  if (!command) throw new Error(`Invalid arguments: "${commandArguments.join(' ')}"\n\n${USAGE}`);
+
+  const { DATABASE_URL, LOG_LEVEL } = parseConfig(databaseConfigSchema);
+  const database = createDatabase(DATABASE_URL, createLogger(LOG_LEVEL));
+  try {
+    console.log(await runCommand(database, command));
+  } finally {
+    await database.end();
+  }
+}
+
+function formatError(error: unknown): string {
+  if (error instanceof DrizzleQueryError) return formatError(error.cause);
+  // A failed connection to a host with several addresses is an AggregateError with an empty message.
+  if (error instanceof AggregateError) return error.errors.map(formatError).join('\n');
+  return error instanceof Error ? error.message : String(error);
+}
+
+try {
+  await runCli(process.argv.slice(2));
+} catch (error) {
+  console.error(formatError(error));
+  process.exitCode = 1;
+}
