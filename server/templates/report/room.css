@@ -1,0 +1,139 @@
+.room-heading {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 12px;
+  margin-bottom: 12px;
+  break-after: avoid;
+}
+
+.shots {
+  display: grid;
+  grid-auto-flow: dense;
+  grid-template-columns: repeat(2, minmax(0, 1fr));
+  align-items: start;
+  gap: 16px 8px;
+}
+
+@media print, (min-width: 700px) {
+  .shots {
+    grid-template-columns: repeat(3, minmax(0, 1fr));
+  }
+}
+
+.shot {
+  display: grid;
+  align-items: start;
+  gap: 8px;
+  font-size: 14px;
+  break-inside: avoid;
+}
+
+.compared {
+  grid-template-columns: repeat(2, minmax(0, 1fr));
+}
+
+.compared,
+.compared figcaption {
+  grid-column: span 2;
+}
+
+.shot p {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  column-gap: 8px;
+}
+
+.photo {
+  position: relative;
+}
+
+.photo img {
+  display: block;
+  width: 100%;
+  height: auto;
+  border-radius: 12px;
+  background: var(--inset);
+}
+
+.photo-label {
+  position: absolute;
+  top: 6px;
+  left: 6px;
+  padding: 0 6px;
+  border-radius: 6px;
+  background: #1a1c20;
+  color: #fff;
+  font-size: 11px;
+  font-weight: 700;
+  line-height: 20px;
+}
+
+.box {
+  position: absolute;
+  top: calc(var(--y) * 100%);
+  left: calc(var(--x) * 100%);
+  width: calc(var(--w) * 100%);
+  height: calc(var(--h) * 100%);
+  border: 2px solid #fa342c;
+  border-radius: 8px;
+  outline: 1.5px solid #fff;
+}
+
+.marker {
+  width: 20px;
+  border-radius: 50%;
+  background: #ca1d13;
+  color: #fff;
+  font-size: 11px;
+  font-weight: 700;
+  line-height: 20px;
+  text-align: center;
+}
+
+/* Centred on the box's corner, but kept inside the photo and below its label. */
+.photo .marker {
+  position: absolute;
+  top: max(30px, var(--y) * 100% - 10px);
+  left: max(4px, var(--x) * 100% - 10px);
+  outline: 1.5px solid #fff;
+}
+
+.minor .box {
+  border: 2px dashed #ca901c;
+}
+
+.minor .marker {
+  background: #fbdc65;
+  color: #1a1c20;
+}
+
+.finding {
+  margin-top: 8px;
+}
+
+.note {
+  display: flex;
+  align-items: start;
+  justify-content: space-between;
+  gap: 12px;
+  margin-top: 12px;
+  padding: 14px;
+  border-radius: 12px;
+  background: var(--inset);
+  font-size: 14px;
+  break-inside: avoid;
+}
+
+.note p {
+  margin-top: 2px;
+}
+
+.note-text {
+  white-space: pre-line;
+}
+
+.note .photo {
+  flex: 0 0 120px;
+}
