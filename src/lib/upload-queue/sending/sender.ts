@@ -6,6 +6,7 @@ import { sendEntry } from './send-entry';
 
 // Leaves a connection to the server free for the screens: iOS opens as few as 4.
 const MAX_CONCURRENT_REQUESTS = 3;
+const EARLIEST_TIME = Number.MIN_SAFE_INTEGER;
 
 export interface Sender {
   /** Aborts the requests in flight, clears every backoff and sends again. */
@@ -19,12 +20,12 @@ export function startSender(queue: UploadQueue): Sender {
   const controllersByGroupId = new Map<string, AbortController>();
   const attempts = new Set<Promise<void>>();
   const schedulesByGroupId = new Map<string, { failureCount: number; dueAt: number }>();
-  let pausedUntil = 0;
+  let pausedUntil = EARLIEST_TIME;
   let restartCount = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function getDueAt(entry: QueueEntry): number {
-    return Math.max(pausedUntil, schedulesByGroupId.get(getGroupId(entry))?.dueAt ?? 0);
+    return Math.max(pausedUntil, schedulesByGroupId.get(getGroupId(entry))?.dueAt ?? EARLIEST_TIME);
   }
 
   function scheduleGroup(groupId: string, outcome: Outcome): void {
@@ -75,7 +76,7 @@ export function startSender(queue: UploadQueue): Sender {
     restartCount += 1;
     controllersByGroupId.forEach((controller) => controller.abort());
     schedulesByGroupId.clear();
-    pausedUntil = 0;
+    pausedUntil = EARLIEST_TIME;
     queue.store.setState({ retryReason: null });
     sendDueEntries();
   }

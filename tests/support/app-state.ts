@@ -1,0 +1,11 @@
+import { AppState, type AppStateStatus } from 'react-native';
+
+/** Calls the `change` listeners that are subscribed to React Native's mock of AppState. */
+export function emitAppState(state: AppStateStatus): void {
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+
+  calls.forEach(([type, listener], index) => {
+    const isRemoved = results[index]?.value.remove.mock.calls.length > 0;
+    if (type === 'change' && !isRemoved) listener(state);
+  });
+}
