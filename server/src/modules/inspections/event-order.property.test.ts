@@ -114,6 +114,6 @@ it(
 
       expect(status).toBe('approved');
     });
-    await fc.assert(property, { seed: 20270109, numRuns: 20 });
+    await fc.assert(property, { seed: 20270109, numRuns: 20, endOnFailure: true });
   },
 );

@@ -44,8 +44,8 @@ export function deriveRoomScore(roomCheck: RoomCheckRecord): number | null {
   return scores.length === roomCheck.room.shots.length ? Math.min(...scores) : null;
 }
 
+/** The status of an unapproved inspection. */
 export function deriveInspectionStatus(inspection: InspectionRow, roomStatuses: RoomCheckStatus[]): InspectionStatus {
-  if (inspection.approvedAt) return 'approved';
   if (!inspection.submittedAt) return 'in_progress';
   return roomStatuses.includes('retake_requested') ? 'needs_retake' : 'submitted';
 }

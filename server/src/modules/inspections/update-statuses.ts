@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { retakeRequests, roomChecks } from '../../db/schema/index.ts';
+import { problemReports, retakeRequests, roomChecks } from '../../db/schema/index.ts';
 import type { TransactionContext } from '../../dependencies.ts';
 import { loadInspection, updateInspection, type RoomCheckRecord } from './inspection-record.ts';
 import { notifyManagersJob } from './notify-managers-job.ts';
@@ -32,6 +32,9 @@ async function updateRoomCheck({ tx, clock }: TransactionContext, roomCheck: Roo
 export async function updateStatuses(context: TransactionContext, inspectionId: string): Promise<void> {
   const { tx, clock, jobQueue } = context;
   const inspection = await loadInspection(tx, inspectionId);
+  // Approval is final. Evidence that arrives after it is stored, and changes nothing.
+  if (inspection.status === 'approved') return;
+
   for (const roomCheck of inspection.roomChecks) {
     await updateRoomCheck(context, roomCheck);
   }
@@ -49,6 +52,7 @@ export async function updateStatuses(context: TransactionContext, inspectionId: 
     revision: inspection.revision + 1,
     flaggedRoomCount,
     unresolvedRoomCount: roomStatuses.filter((status) => !isRoomResolved(status)).length,
+    hasProblemReports: (await tx.$count(problemReports, eq(problemReports.inspectionId, inspectionId))) > 0,
     everFlaggedRoomIds: [...new Set([...inspection.everFlaggedRoomIds, ...failedRoomIds])],
     managersNotifiedAt: shouldNotifyManagers ? clock.now() : inspection.managersNotifiedAt,
   });

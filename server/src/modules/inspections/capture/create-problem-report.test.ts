@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { createFakePhoto } from '../../../../tests/support/fake-image-comparer.ts';
-import { readInspection } from '../../../../tests/support/inspection-factories.ts';
+import { approveInspection, readInspection } from '../../../../tests/support/inspection-factories.ts';
 import { createReviewScenario } from '../../../../tests/support/scenario-factories.ts';
 import { server } from '../../../../tests/support/test-server.ts';
 
@@ -60,4 +60,13 @@ it('returns 400 for a note with a NUL character', async () => {
   const response = await sendProblemReport(scenario, { note: 'lamp\0' });
 
   expect(response.body).toMatchObject({ status: 400, errors: [{ path: 'body.note' }] });
+});
+
+it('stores a problem report that arrives after approval', async () => {
+  const scenario = await createReviewScenario(server, 'passed');
+  await approveInspection(server, scenario);
+
+  await sendProblemReport(scenario);
+
+  expect((await readInspection(server, scenario.inspection)).problemReports).toHaveLength(1);
 });

@@ -3,7 +3,7 @@ import { problemReports } from '../../../db/schema/index.ts';
 import type { RequestContext } from '../../../dependencies.ts';
 import { ConflictError, NotFoundError } from '../../../http/errors.ts';
 import { storePhoto } from '../../media/photo-storage.ts';
-import { assertIsAuthor, lockInspection, updateInspection } from '../inspection-record.ts';
+import { assertIsAuthor, lockInspection } from '../inspection-record.ts';
 import { updateStatuses } from '../update-statuses.ts';
 import { convertToServerTime } from './device-clock.ts';
 import type { Acknowledgement, ProblemReportInput } from './schemas.ts';
@@ -45,7 +45,6 @@ export async function createProblemReport(
     .onConflictDoNothing();
   if (rowCount === 0) throw new ConflictError('id_conflict', `problemReportId=${id} belongs to another inspection`);
 
-  await updateInspection(tx, inspectionId, { hasProblemReports: true });
   await updateStatuses(context, inspectionId);
   return { id };
 }

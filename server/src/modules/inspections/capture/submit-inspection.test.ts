@@ -54,7 +54,9 @@ it('acknowledges a repeated submission after approval', async () => {
 
 it('compares an offline inspection with its pinned references after a room is deleted', async () => {
   const scenario = await createListingScenario(server);
-  await scenario.managerClient.delete(`/rooms/${scenario.listing.rooms[0].id}`).expect(204);
+  await scenario.managerClient
+    .delete(`/listings/${scenario.listing.id}/rooms/${scenario.listing.rooms[0].id}`)
+    .expect(204);
 
   const inspection = await startInspection(server, scenario);
   await sendCheckPhoto(server, { ...scenario, inspection, user: scenario.reporter });

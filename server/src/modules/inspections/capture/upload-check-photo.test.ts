@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { expect, it, vi } from 'vitest';
 import { createUser } from '../../../../tests/support/account-factories.ts';
 import { createFakePhoto } from '../../../../tests/support/fake-image-comparer.ts';
-import { readInspection, sendCheckPhoto, startInspection } from '../../../../tests/support/inspection-factories.ts';
+import {
+  approveInspection,
+  readInspection,
+  sendCheckPhoto,
+  startInspection,
+} from '../../../../tests/support/inspection-factories.ts';
 import { createListingScenario, createReviewScenario } from '../../../../tests/support/scenario-factories.ts';
 import { server } from '../../../../tests/support/test-server.ts';
 
@@ -109,4 +114,13 @@ it('stores a photo that arrives after submission as late, without changing the r
   expect((await readInspection(server, scenario.inspection)).roomChecks).toMatchObject([
     { status: 'passed', shots: [{ latestPhoto: { attempt: 1 }, photos: [{ isLate: false }, { isLate: true }] }] },
   ]);
+});
+
+it('stores a photo that arrives after approval', async () => {
+  const scenario = await createReviewScenario(server, 'passed');
+  await approveInspection(server, scenario);
+
+  await sendCheckPhoto(server, { ...scenario, user: scenario.reporter });
+
+  expect(await readPhotos(scenario)).toMatchObject([{ isLate: false }, { isLate: true }]);
 });
