@@ -13,6 +13,7 @@ import { startJobRunner } from '../src/jobs/job-runner.ts';
 import { createLogger } from '../src/logger.ts';
 import { migrateDatabase } from '../src/migrate.ts';
 import { allJobs } from '../src/modules/index.ts';
+import { formatError } from '../src/process-lifecycle.ts';
 import { createDevDatabaseIfAbsent, DEV_DATABASE_URL } from './databases.ts';
 import { createFakeMailer } from './fakes/fake-mailer.ts';
 import { createFakePushSender } from './fakes/fake-push-sender.ts';
@@ -29,8 +30,7 @@ const publicUrl = `http://localhost:${PORT}`;
 try {
   await createDevDatabaseIfAbsent();
 } catch (error) {
-  const cause = error instanceof AggregateError ? error.errors.join('; ') : String(error);
-  console.error(`Cannot connect to PostgreSQL. Start it, or set DATABASE_URL to its address (${cause}).`);
+  console.error(`Cannot connect to PostgreSQL. Start it, or set DATABASE_URL to its address (${formatError(error)}).`);
   process.exit(1);
 }
 

@@ -1,8 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { z } from 'zod';
 
-export class ConfigError extends Error {}
-
 const requiredSchema = z.string({ error: 'is required' });
 
 function createUrlSchema(protocol: RegExp, example: string): z.ZodURL {
@@ -84,5 +82,5 @@ export function parseConfig<Config>(schema: z.ZodType<Config>, environment: Node
   const result = schema.safeParse(Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== '')));
   if (result.success) return result.data;
 
-  throw new ConfigError(result.error.issues.map(({ path, message }) => `${String(path[0])} ${message}`).join('\n'));
+  throw new Error(result.error.issues.map(({ path, message }) => `${String(path[0])} ${message}`).join('\n'));
 }

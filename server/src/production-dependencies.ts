@@ -5,7 +5,6 @@ import { createS3MediaStore } from './adapters/media-store/s3-media-store.ts';
 import { systemClock } from './clock.ts';
 import {
   accessTokenConfigSchema,
-  ConfigError,
   databaseConfigSchema,
   mediaStoreConfigSchema,
   parseConfig,
@@ -20,7 +19,7 @@ export function readConfigFile(variableName: string, path: string): string {
   try {
     return readFileSync(path, 'utf8');
   } catch (error) {
-    throw new ConfigError(`${variableName} cannot be read: ${String(error)}`);
+    throw new Error(`${variableName} cannot be read: ${String(error)}`);
   }
 }
 
