@@ -18,6 +18,7 @@ import {
   startInspection,
 } from './inspection-factories.ts';
 import { createListing } from './listing-factories.ts';
+import { fillReviewQueue } from './review-queue-factories.ts';
 import { startTestServer, type TestServer } from './start-test-server.ts';
 
 const JOB_POLLING_INTERVAL_MS = 100;
@@ -40,6 +41,7 @@ const commands = {
   readInspection,
   requestRetake,
   approveInspection,
+  fillReviewQueue,
   setSubscriptionStatus,
   getUrl: ({ url }: TestServer) => url,
   advanceTime: ({ clock }: TestServer, { durationMs }: { durationMs: number }) => clock.advanceTime(durationMs),
