@@ -25,6 +25,7 @@ module.exports = {
     createProject('android', androidPreset),
     createProject('acceptance', iosPreset, {
       testMatch: ['<rootDir>/tests/acceptance/**/*.test.ts?(x)'],
+      setupFiles: [...iosPreset.setupFiles, '<rootDir>/tests/support/acceptance/install-networking.ts'],
       setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts', '<rootDir>/tests/support/acceptance/setup.ts'],
     }),
   ],

@@ -1,8 +1,6 @@
 import type { KeyValueStorage } from '@/services/core-services';
 
-export function createFakeKeyValueStorage(): KeyValueStorage {
-  const values = new Map<string, string>();
-
+export function createFakeKeyValueStorage(values = new Map<string, string>()): KeyValueStorage {
   return {
     getItem: async (key) => values.get(key) ?? null,
     setItem: async (key, value) => void values.set(key, value),

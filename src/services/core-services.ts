@@ -33,8 +33,10 @@ export interface DeviceLocale {
   getTimezone(): string;
 }
 
+export type SubscriptionState = 'active' | 'past_due' | 'canceled';
+
 export interface SubscriptionStatus {
-  getStatus(): Promise<'active' | 'past_due' | 'canceled'>;
+  getStatus(): Promise<SubscriptionState>;
 }
 
 export interface CoreServices {

@@ -1,0 +1,2 @@
+export { MediaImage } from './media-image';
+export { useMediaSource, type MediaSize } from './use-media-source';
