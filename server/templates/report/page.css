@@ -183,6 +183,7 @@ footer {
 
 .room-index .muted {
   flex: 1 0 auto;
+  text-align: right;
 }
 
 .unavailable {

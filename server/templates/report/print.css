@@ -29,7 +29,7 @@
 
   .card {
     margin: 0;
-    padding: 20px 0;
+    padding: 16px 0;
     border-radius: 0;
   }
 
@@ -42,6 +42,15 @@
     min-height: 34px;
     font-size: 14px;
     break-inside: avoid;
+  }
+
+  .note {
+    padding: 10px;
+    font-size: 13px;
+  }
+
+  .muted {
+    font-size: 11px;
   }
 
   .expiry {

@@ -4,7 +4,6 @@
   justify-content: space-between;
   gap: 12px;
   margin-bottom: 12px;
-  break-after: avoid;
 }
 
 .shots {
@@ -13,12 +12,6 @@
   grid-template-columns: repeat(2, minmax(0, 1fr));
   align-items: start;
   gap: 16px 8px;
-}
-
-@media print, (min-width: 700px) {
-  .shots {
-    grid-template-columns: repeat(3, minmax(0, 1fr));
-  }
 }
 
 .shot {
@@ -114,10 +107,6 @@
 }
 
 .note {
-  display: flex;
-  align-items: start;
-  justify-content: space-between;
-  gap: 12px;
   margin-top: 12px;
   padding: 14px;
   border-radius: 12px;
@@ -135,5 +124,37 @@
 }
 
 .note .photo {
-  flex: 0 0 120px;
+  max-width: 160px;
+  margin-top: 8px;
+}
+
+@media screen and (max-width: 699px) {
+  /* The last of an odd number of single photos fills its row. */
+  .shot:nth-child(odd of :not(.compared)):nth-last-child(1 of :not(.compared)) {
+    grid-column: span 2;
+  }
+}
+
+@media print, (min-width: 700px) {
+  .room {
+    display: grid;
+    grid-template: 'heading shots' auto 'notes shots' 1fr / 26% minmax(0, 1fr);
+    column-gap: 16px;
+  }
+
+  .room-heading {
+    flex-direction: column;
+    align-items: start;
+    gap: 6px;
+    margin-bottom: 0;
+  }
+
+  .shots {
+    grid-area: shots;
+    grid-template-columns: repeat(3, minmax(0, 1fr));
+  }
+
+  .compared:only-child {
+    grid-column: span 3;
+  }
 }

@@ -12,7 +12,7 @@ interface ReportShot {
   comparison: { label: 'reference' | 'beforeRetake'; photo: StoredPhoto & Pick<CheckPhoto, 'findings'> } | null;
 }
 
-interface ReportRoom extends Pick<RoomCheck, 'name' | 'status' | 'score' | 'acceptance' | 'retakeRequests'> {
+interface ReportRoom extends Pick<RoomCheck, 'name' | 'status' | 'acceptance' | 'retakeRequests'> {
   shots: ReportShot[];
   problemReports: Inspection['problemReports'];
 }
