@@ -43,7 +43,7 @@ function getButtonColors({ colors, tones }: Theme, variant: ButtonVariant | 'dis
     case 'inverted':
       return { fill: colors.inverted, pressedFill: colors.invertedPressed, content: 'onInverted' };
     case 'critical':
-      return { fill: tones.critical.background, pressedFill: tones.critical.strongBackground, content: 'critical' };
+      return { fill: tones.critical.strongBackground, pressedFill: tones.critical.background, content: 'critical' };
     case 'criticalSolid':
       return { fill: colors.criticalFill, pressedFill: colors.criticalFillPressed, content: 'white' };
     case 'ghost':

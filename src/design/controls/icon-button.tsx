@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Icon, type IconComponent } from '../content/icon';
 import { createStyles } from '../theme/create-styles';
@@ -9,10 +10,17 @@ interface IconButtonProps {
   icon: IconComponent;
   label: string;
   onPress: () => void;
-  /** `overlay` is for a button on top of a photo. */
-  variant?: 'plain' | 'filled' | 'overlay';
+  /** `overlay` is for a button on top of a photo, and `compactOverlay` on top of a thumbnail. */
+  variant?: keyof typeof ICON_PROPS;
   disabled?: boolean;
 }
+
+const ICON_PROPS = {
+  plain: { size: 24, color: 'text' },
+  filled: { size: 22, color: 'text' },
+  overlay: { size: 22, color: 'white' },
+  compactOverlay: { size: 18, color: 'white' },
+} as const;
 
 export function IconButton({ icon, label, onPress, variant = 'plain', disabled }: IconButtonProps): ReactElement {
   const styles = useStyles();
@@ -23,9 +31,11 @@ export function IconButton({ icon, label, onPress, variant = 'plain', disabled }
       disabled={disabled}
       feedback={variant === 'plain' ? 'highlight' : 'scale'}
       onPress={() => onPress()}
-      style={[styles.button, styles[variant], disabled && styles.disabled]}
+      style={[styles.button, disabled && styles.disabled]}
     >
-      <Icon icon={icon} size={variant === 'plain' ? 24 : 22} color={variant === 'overlay' ? 'white' : 'text'} />
+      <View style={[styles.button, styles[variant]]}>
+        <Icon icon={icon} {...ICON_PROPS[variant]} />
+      </View>
     </Touchable>
   );
 }
@@ -41,5 +51,6 @@ const useStyles = createStyles(({ colors }) => ({
   plain: { backgroundColor: colors.transparent },
   filled: { backgroundColor: colors.fill },
   overlay: { backgroundColor: colors.photoOverlay },
+  compactOverlay: { width: 30, height: 30, backgroundColor: colors.photoOverlay },
   disabled: { opacity: 0.35 },
 }));

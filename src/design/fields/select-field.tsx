@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
 import ModalSelector from 'react-native-modal-selector';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,7 +9,7 @@ import type { Option } from '../controls/option';
 import { ToggleIndicator } from '../controls/toggle-indicator';
 import { ListRow } from '../layout/list-row';
 import { createStyles } from '../theme/create-styles';
-import { CONTROL_HEIGHT, radius, spacing } from '../theme/metrics';
+import { CONTROL_HEIGHT, MAX_SHEET_WIDTH, radius, spacing } from '../theme/metrics';
 import { MAX_FONT_SCALE, TEXT_STYLES } from '../theme/typography';
 import { PickerField } from './picker-field';
 
@@ -36,6 +37,7 @@ export function SelectField<Value extends string>({
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
 
+  // The header provides the backdrop because `backdropPressToClose` remounts the options on every render.
   return (
     <ModalSelector<Option<Value>>
       data={options}
@@ -48,29 +50,30 @@ export function SelectField<Value extends string>({
         <PickerField label={label} value={selectedOption?.label} disabled={disabled} onPress={() => setIsOpen(true)} />
       }
       header={
-        <Text role="heading" variant="heading" style={styles.title}>
-          {label}
-        </Text>
+        <>
+          <Pressable aria-hidden tabIndex={-1} onPress={() => setIsOpen(false)} style={styles.backdrop} />
+          <View style={styles.title}>
+            <Text role="heading" variant="heading">
+              {label}
+            </Text>
+          </View>
+        </>
       }
       visible={isOpen}
       onChange={(option) => onChange(option.value)}
       onModalClose={() => setIsOpen(false)}
       animationType="fade"
-      backdropPressToClose
       listItemAccessible
       passThruProps={OPTION_PROPS}
       cancelButtonAccessible
       cancelButtonAccessibilityLabel={t('common.cancel')}
       cancelText={t('common.cancel')}
       cancelTextPassThruProps={{ maxFontSizeMultiplier: MAX_FONT_SCALE }}
-      overlayStyle={{
-        ...styles.overlay,
-        paddingTop: insets.top + spacing.md,
-        paddingBottom: insets.bottom + spacing.md,
-      }}
+      overlayStyle={{ ...styles.overlay, paddingTop: insets.top }}
       optionContainerStyle={styles.options}
       optionStyle={styles.option}
-      cancelContainerStyle={styles.cancelContainer}
+      scrollViewPassThruProps={{ style: styles.scrollView, alwaysBounceVertical: false }}
+      cancelContainerStyle={{ ...styles.cancelContainer, paddingBottom: insets.bottom + spacing.lg }}
       cancelStyle={styles.cancel}
       cancelTextStyle={styles.cancelText}
     />
@@ -78,23 +81,38 @@ export function SelectField<Value extends string>({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  overlay: { alignItems: 'center', justifyContent: 'flex-end', padding: spacing.md, backgroundColor: colors.scrim },
-  title: { paddingHorizontal: 22, paddingTop: spacing.xl, paddingBottom: spacing.sm },
+  overlay: { alignItems: 'center', padding: 0, backgroundColor: colors.scrim },
   options: {
+    flex: 1,
     width: '100%',
-    maxWidth: 480,
+    maxWidth: MAX_SHEET_WIDTH,
+    marginBottom: 0,
     padding: 0,
-    paddingBottom: spacing.md,
-    borderRadius: radius.xxl,
+    backgroundColor: colors.transparent,
+  },
+  backdrop: { flexGrow: 1, minHeight: spacing.md },
+  title: {
+    padding: spacing.xl,
+    paddingBottom: spacing.sm,
+    borderTopLeftRadius: radius.xxl,
+    borderTopRightRadius: radius.xxl,
     backgroundColor: colors.floating,
   },
-  option: { padding: 0, borderBottomWidth: 0 },
-  cancelContainer: { alignSelf: 'center', width: '100%', maxWidth: 480 },
+  scrollView: { flexGrow: 0, backgroundColor: colors.floating },
+  option: { marginHorizontal: -spacing.xxs, padding: 0, borderBottomWidth: 0 },
+  cancelContainer: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_SHEET_WIDTH,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.md,
+    backgroundColor: colors.floating,
+  },
   cancel: {
     justifyContent: 'center',
     minHeight: CONTROL_HEIGHT,
-    borderRadius: radius.lg,
-    backgroundColor: colors.floating,
+    borderRadius: radius.md,
+    backgroundColor: colors.fill,
   },
   cancelText: { ...TEXT_STYLES.subheading, color: colors.text },
 }));

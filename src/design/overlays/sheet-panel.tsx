@@ -11,7 +11,7 @@ import { Text } from '../content/text';
 import { IconButton } from '../controls/icon-button';
 import { useLayout } from '../layout/use-layout';
 import { createStyles } from '../theme/create-styles';
-import { durationMs, radius, spacing } from '../theme/metrics';
+import { durationMs, MAX_SHEET_WIDTH, radius, spacing } from '../theme/metrics';
 
 interface SheetPanelProps {
   title: string;
@@ -98,7 +98,7 @@ const useStyles = createStyles(({ colors }) => ({
   panel: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: 560,
+    maxWidth: MAX_SHEET_WIDTH,
     borderTopLeftRadius: radius.xxl,
     borderTopRightRadius: radius.xxl,
     backgroundColor: colors.floating,

@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useNavigationContainerRef } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,8 @@ import { confirmDiscard } from './confirm-discard';
 /** Asks for confirmation before the current route is removed while `isDirty`. `allowLeave` disables the guard. */
 export function useDiscardGuard(isDirty: boolean): { allowLeave: () => void } {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  // The route's own dispatch would set `source` to its key, which makes a parent stack ignore a REPLACE action.
+  const navigation = useNavigationContainerRef();
   const isLeaveAllowed = useRef(false);
 
   usePreventRemove(isDirty, ({ data }) => {

@@ -1,11 +1,12 @@
-import { Image, type ImageSource } from 'expo-image';
+import type { ImageSource } from 'expo-image';
 import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '../content/icon';
 import { createStyles } from '../theme/create-styles';
-import { durationMs, radius } from '../theme/metrics';
+import { radius } from '../theme/metrics';
+import { PhotoImage } from './photo-image';
 
 export type PhotoSource = ImageSource;
 
@@ -41,17 +42,7 @@ export function Photo({
       <View style={[StyleSheet.absoluteFill, styles.placeholder]}>
         <Icon icon={ImageIcon} color="disabled" strokeWidth={1.6} />
       </View>
-      {source && (
-        <Image
-          accessibilityIgnoresInvertColors
-          alt=""
-          source={source}
-          cachePolicy="memory"
-          contentFit="cover"
-          transition={durationMs.fade}
-          style={styles.image}
-        />
-      )}
+      {source && <PhotoImage source={source} />}
       {children}
     </View>
   );
@@ -60,5 +51,4 @@ export function Photo({
 const useStyles = createStyles(({ colors }) => ({
   frame: { overflow: 'hidden', backgroundColor: colors.fill },
   placeholder: { alignItems: 'center', justifyContent: 'center' },
-  image: { position: 'absolute', width: '100%', height: '100%', pointerEvents: 'none' },
 }));

@@ -32,3 +32,4 @@ export const durationMs = {
 
 export const MIN_TOUCH_SIZE = 44;
 export const CONTROL_HEIGHT = seed.dimension.x13;
+export const MAX_SHEET_WIDTH = 560;

@@ -43,7 +43,7 @@ export function CoverCard({ rooms, serverListing }: CoverCardProps): ReactElemen
                     lastInspection.submittedAt ?? lastInspection.startedAt,
                     serverListing.timezone,
                   ),
-                  name: lastInspection.reporter.displayName,
+                  name: format.formatPersonName(lastInspection.reporter),
                 })
               : t('listings.detail.neverInspected')}
           </Text>

@@ -37,7 +37,7 @@ export function RecentInspectionsCard({ listing, serverListing }: RecentInspecti
       .map(({ id, status, reporter, startedAt, submittedAt, canOpen }) => ({
         id,
         status,
-        name: reporter.displayName,
+        name: format.formatPersonName(reporter),
         time: submittedAt ?? startedAt,
         onPress: canOpen ? () => router.navigate(`/inspections/${id}`) : undefined,
       })),
