@@ -5,10 +5,13 @@ import { createBrowserPhotoFiles } from './browser-photo-files';
 import { createFakeCaptureServices, type FakeCaptureServices } from './fake-capture-services';
 
 const THUMBNAIL_SIZE = 64;
+// A phone needs at least this long for a photo, which is what absorbs a double tap.
+const PROCESSING_DELAY_MS = 300;
 const AIRPLANE_MODE_KEY = 'dev/airplane-mode';
 const samples = require.context('../../server/dev/photos', true, /(clean|defect|too-dark)\.jpg$/);
 
 async function processPhoto(uri: string): Promise<ProcessedPhoto> {
+  await new Promise((resolve) => setTimeout(resolve, PROCESSING_DELAY_MS));
   const response = await fetch(uri);
   const bitmap = await createImageBitmap(await response.blob());
   const context = new OffscreenCanvas(THUMBNAIL_SIZE, THUMBNAIL_SIZE).getContext('2d');

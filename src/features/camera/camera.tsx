@@ -1,8 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import CameraOff from 'lucide-react-native/icons/camera-off';
-import Zap from 'lucide-react-native/icons/zap';
-import ZapOff from 'lucide-react-native/icons/zap-off';
+import Flashlight from 'lucide-react-native/icons/flashlight';
+import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -37,7 +37,7 @@ export function Camera({ title, subtitle, segments, onClose, ...shot }: CameraHe
   const torchButton = (
     <IconButton
       variant={isTorchOn ? 'filled' : 'plain'}
-      icon={isTorchOn ? Zap : ZapOff}
+      icon={isTorchOn ? Flashlight : FlashlightOff}
       label={t(isTorchOn ? 'camera.turnTorchOff' : 'camera.turnTorchOn')}
       onPress={() => setIsTorchOn(!isTorchOn)}
     />
