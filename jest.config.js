@@ -13,6 +13,8 @@ function createProject(displayName, { watchPlugins, ...preset }, options) {
     moduleNameMapper: {
       ...preset.moduleNameMapper,
       '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      // The entry that Metro uses. The CommonJS build has worklets compiled for an older Reanimated.
+      '^react-native-draggable-flatlist$': '<rootDir>/node_modules/react-native-draggable-flatlist/src/index.tsx',
     },
     ...options,
   };

@@ -22,6 +22,7 @@ export default function TabsLayout(): ReactElement {
       <Tabs.Screen name="index" />
       <Tabs.Protected guard={isManager}>
         <Tabs.Screen name="review-queue" />
+        <Tabs.Screen name="team" />
       </Tabs.Protected>
     </Tabs>
   );

@@ -1,1 +1,50 @@
-export const team = {} as const;
+export const team = {
+  title: 'Team',
+  search: 'Search by name or email',
+  filters: {
+    all: 'Everyone',
+    manager: 'Managers',
+    reporter: 'Reporters',
+  },
+  consoleNote: 'Your administrator creates new accounts in the console.',
+  you: '(you)',
+  deactivated: 'Deactivated',
+  scope: {
+    all: 'All listings',
+    chosen: 'Chosen listings',
+    count_zero: 'No listings',
+    count_one: '{{count}} listing',
+    count_other: '{{count}} listings',
+  },
+  noResults: {
+    title: 'Nobody found',
+    description: 'Check the spelling, or ask your administrator to create the account.',
+  },
+  access: {
+    title: 'Role and access',
+    role: 'Role',
+    roleDescriptions: {
+      admin: 'Manages accounts and the subscription, and acts as a Manager here.',
+      manager: 'Sets up listings, reviews inspections and manages the team.',
+      reporter: 'Photographs rooms after cleaning and answers retakes.',
+    },
+    allDescription: 'Including those added later',
+    chosenDescription: 'Only those you choose',
+    chooseListings: 'Choose listings',
+    searchListings: 'Search listings',
+    showAll: 'All',
+    showChosen: 'Assigned now',
+    noListings: 'No listings found',
+    saved: 'Access updated',
+    restrictions: {
+      self: "You can't change your own role or access.",
+      admin: 'An administrator can only be changed in the console.',
+      scoped: 'You can only add Reporters to your own listings, or remove them.',
+    },
+  },
+  reporters: {
+    title: 'Assign Reporters',
+    description: 'Choose who can see and inspect this listing. Changes are saved at once.',
+    emptyTitle: 'No Reporters yet',
+  },
+} as const;

@@ -1,0 +1,1 @@
+export { ListingReportersScreen as default } from '@/features/team/listing-reporters-screen';

@@ -1,0 +1,1 @@
+export { EditAccessScreen as default } from '@/features/team/edit-access-screen';

@@ -1,0 +1,68 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Chip, EmptyState, Row, SearchField, Sheet, SheetList, Stack, ToggleRow } from '@/design';
+import { useApiPages } from '@/lib/api';
+import { QueryFallback } from '@/lib/ui/query-fallback';
+import { useDebouncedValue } from '@/lib/ui/use-debounced-value';
+import { describeScope } from './describe-scope';
+import type { AccessDraft } from './use-access-draft';
+
+interface ListingPickerSheetProps {
+  userId: string;
+  draft: AccessDraft;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function ListingPickerSheet({ userId, draft, isOpen, onClose }: ListingPickerSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const [isChosenOnly, setIsChosenOnly] = useState(false);
+  const search = useDebouncedValue(searchText);
+  const listings = useApiPages(
+    'listUserListings',
+    { path: { userId }, query: { search, isChosen: isChosenOnly ? 'true' : undefined } },
+    { enabled: isOpen },
+  );
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('team.access.chooseListings')}
+      isScrollable={false}
+      footer={
+        <Button label={`${t('common.done')} · ${describeScope(t, draft)}`} variant="inverted" onPress={onClose} />
+      }
+    >
+      <Stack gap="sm">
+        <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('team.access.searchListings')} />
+        <Row wrap>
+          <Chip label={t('team.access.showAll')} isSelected={!isChosenOnly} onPress={() => setIsChosenOnly(false)} />
+          <Chip label={t('team.access.showChosen')} isSelected={isChosenOnly} onPress={() => setIsChosenOnly(true)} />
+        </Row>
+      </Stack>
+      <SheetList
+        data={listings.items}
+        keyExtractor={(listing) => listing.id}
+        renderItem={({ item }) => (
+          <ToggleRow
+            control="checkbox"
+            title={item.name}
+            value={draft.isListingChosen(item)}
+            onChange={(isChosen) => draft.setListingChosen(item, isChosen)}
+          />
+        )}
+        ListEmptyComponent={
+          listings.isSuccess ? (
+            <EmptyState icon={SearchX} title={t('team.access.noListings')} />
+          ) : (
+            <QueryFallback query={listings} />
+          )
+        }
+        onEndReached={listings.loadMore}
+      />
+    </Sheet>
+  );
+}
