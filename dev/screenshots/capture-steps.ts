@@ -27,11 +27,14 @@ export async function takePhotos(context: ScenarioContext, photoCount: number): 
 }
 
 /** Resolves with the listing's rooms once the run screen is open. */
-export async function startOfflineInspection(context: ScenarioContext): Promise<Schemas['SnapshotRoom'][]> {
-  await openSeedListing(context, LISTING_NAME);
+export async function startOfflineInspection(
+  context: ScenarioContext,
+  listingName = LISTING_NAME,
+): Promise<Schemas['SnapshotRoom'][]> {
+  await openSeedListing(context, listingName);
   await enableAirplaneMode(context);
   await clickButton(context, context.t('inspections.start.start'));
-  return (await getSeedListing(context, LISTING_NAME)).snapshot.rooms;
+  return (await getSeedListing(context, listingName)).snapshot.rooms;
 }
 
 export async function submitOfflineInspection(context: ScenarioContext): Promise<void> {

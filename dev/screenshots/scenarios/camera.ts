@@ -1,4 +1,4 @@
-import { clickButton, openSeedCamera, openSeedRun, takePhotos } from '../capture-steps';
+import { clickButton, openSeedCamera, openSeedRun, startOfflineInspection, takePhotos } from '../capture-steps';
 import type { Scenario } from '../scenario';
 import { getSeedListing } from '../seed-listings';
 
@@ -16,7 +16,7 @@ export const scenarios: Scenario[] = [
     name: 'camera.landscape-reference',
     login: 'reporter',
     async run(context) {
-      await openSeedRun(context, ['pending', 'pending', 'pending', 'pending', 'pending']);
+      await startOfflineInspection(context, 'Room 206');
       await clickButton(context, context.t('inspections.run.takeShot', { caption: 'Bed from the foot' }));
     },
   },

@@ -28,10 +28,13 @@ export function Camera({ title, subtitle, segments, onClose, ...shot }: CameraHe
   const isActive = isGranted && isFocused && !hasFailed;
   useAnnouncement(isActive ? [title, shot.caption, shot.position].filter(Boolean).join(', ') : undefined);
 
-  function handleError(error: Error): void {
-    crashReporter.recordError(error);
-    setHasFailed(true);
-    void refreshPermission();
+  async function handleError(error: Error): Promise<void> {
+    // A missing permission also fails the preview, and has its own prompt.
+    const { status } = await refreshPermission();
+    if (status === 'granted') {
+      crashReporter.recordError(error);
+      setHasFailed(true);
+    }
   }
 
   const torchButton = (
@@ -54,7 +57,7 @@ export function Camera({ title, subtitle, segments, onClose, ...shot }: CameraHe
           onClose={onClose}
           action={isActive && torchButton}
         />
-        {isActive && <Viewfinder {...shot} isTorchOn={isTorchOn} onError={handleError} />}
+        {isActive && <Viewfinder {...shot} isTorchOn={isTorchOn} onError={(error) => void handleError(error)} />}
         {isGranted && hasFailed && (
           <EmptyState
             icon={CameraOff}
@@ -67,10 +70,7 @@ export function Camera({ title, subtitle, segments, onClose, ...shot }: CameraHe
           <PermissionPrompt
             permission={permission}
             onRequest={() => void requestPermission()}
-            onOpenSettings={() => {
-              setHasFailed(false);
-              void openSettings();
-            }}
+            onOpenSettings={() => void openSettings()}
           />
         )}
       </Screen>

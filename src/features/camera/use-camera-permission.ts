@@ -7,15 +7,19 @@ import type { CameraPermission } from '@/services/camera';
 interface CameraPermissionState {
   /** Undefined until the first read completes. */
   permission: CameraPermission | undefined;
-  refreshPermission: () => Promise<void>;
+  refreshPermission: () => Promise<CameraPermission>;
   requestPermission: () => Promise<void>;
-  openSettings: () => Promise<void>;
+  openSettings: () => Promise<unknown>;
 }
 
 export function useCameraPermission(): CameraPermissionState {
   const { camera } = useServices();
   const [permission, setPermission] = useState<CameraPermission>();
-  const refreshPermission = useCallback(() => camera.getPermission().then(setPermission), [camera]);
+  const refreshPermission = useCallback(async () => {
+    const currentPermission = await camera.getPermission();
+    setPermission(currentPermission);
+    return currentPermission;
+  }, [camera]);
 
   useEffect(() => {
     void refreshPermission();

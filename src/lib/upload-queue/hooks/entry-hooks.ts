@@ -1,3 +1,7 @@
+import { useIsFetching } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import type { QueueEntry } from '../records';
 import { getLocalUri } from '../storage/file-paths';
 import { countPhotos, isFailed } from '../upload-state';
 import { useQueueState, useUploadQueue } from './upload-queue-provider';
@@ -16,9 +20,19 @@ export function useUnsentPhotoCount(): number {
   return useQueueState((state) => countPhotos(state.entries));
 }
 
+/** An uploaded entry stays until the listing has been fetched again, so that its shot never disappears from a screen. */
+function useEntriesUntilRefetch(): QueueEntry[] {
+  const entries = useQueueState((state) => state.entries);
+  const isFetching = useIsFetching({ queryKey: ['getListing'] }) > 0;
+  const [entriesBeforeFetch, setEntriesBeforeFetch] = useState(entries);
+  if (!isFetching && entries !== entriesBeforeFetch) setEntriesBeforeFetch(entries);
+
+  return [...new Map([...entriesBeforeFetch, ...entries].map((entry) => [entry.id, entry])).values()];
+}
+
 export function useQueuedReferenceShots(roomId: string): QueuedReferenceShot[] {
   const queue = useUploadQueue();
-  const entries = useQueueState((state) => state.entries);
+  const entries = useEntriesUntilRefetch();
 
   return entries.flatMap((entry) => {
     if (entry.type !== 'uploadReferenceShot' || entry.room.id !== roomId || !entry.photoSize) return [];
