@@ -1,4 +1,3 @@
-import { DrizzleQueryError } from 'drizzle-orm';
 import { z } from 'zod';
 import { systemClock as clock } from './clock.ts';
 import { databaseConfigSchema, parseConfig, publicUrlConfigSchema } from './config.ts';
@@ -8,6 +7,7 @@ import { createLogger } from './logger.ts';
 import { migrateDatabase } from './migrate.ts';
 import { setSubscription } from './modules/accounts/organizations/set-subscription.ts';
 import { createSetupLink } from './modules/accounts/organizations/setup.ts';
+import { runEntryPoint } from './process-lifecycle.ts';
 
 const USAGE = `Commands:
   migrate
@@ -52,16 +52,4 @@ async function runCli(commandArguments: string[]): Promise<void> {
   }
 }
 
-function formatError(error: unknown): string {
-  if (error instanceof DrizzleQueryError) return formatError(error.cause);
-  // A failed connection to a host with several addresses is an AggregateError with an empty message.
-  if (error instanceof AggregateError) return error.errors.map(formatError).join('\n');
-  return error instanceof Error ? error.message : String(error);
-}
-
-try {
-  await runCli(process.argv.slice(2));
-} catch (error) {
-  console.error(formatError(error));
-  process.exitCode = 1;
-}
+await runEntryPoint(() => runCli(process.argv.slice(2)));

@@ -1,5 +1,6 @@
 import type { Test } from 'supertest';
 import { z } from 'zod';
+import { createSetupLink } from '../../src/modules/accounts/organizations/setup.ts';
 import { createAnonymousClient, createApiClient } from './api-client.ts';
 import type { TestServer } from './start-test-server.ts';
 
@@ -25,4 +26,15 @@ export async function issueTemporaryPassword(
   const client = await createApiClient(server, admin);
   const response = await client.post(`/users/${user.id}/password-reset`).expect(200);
   return temporaryPasswordResponseSchema.parse(response.body).temporaryPassword;
+}
+
+/** Returns the code in the latest mail, or an empty string if none was sent. */
+export async function requestResetCode(server: TestServer, { email }: { email: string }): Promise<string> {
+  await createAnonymousClient(server).post('/auth/password-reset-request').send({ email }).expect(204);
+  await server.runJobs();
+  return server.mailer.sentMails.at(-1)?.text.match(/\d{8}/)?.[0] ?? '';
+}
+
+export async function createSetupToken(server: TestServer): Promise<string> {
+  return new URL(await createSetupLink(server, server.url)).hash.replace('#token=', '');
 }

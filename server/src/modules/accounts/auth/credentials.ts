@@ -27,7 +27,7 @@ export async function findAccountByEmail(tx: Transaction, email: string): Promis
   return account;
 }
 
-/** Returns the user's password hash, and blocks its replacement until the transaction ends. */
+/** Returns the user's password hash. The lock serializes changes to the user's password and reset code. */
 export async function lockPasswordHash(tx: Transaction, userId: string): Promise<string | undefined> {
   const [credential] = await tx.select().from(userCredentials).where(eq(userCredentials.userId, userId)).for('update');
   return credential?.passwordHash;

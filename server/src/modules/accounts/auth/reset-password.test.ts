@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { milliseconds } from 'date-fns/milliseconds';
 import { describe, expect, it, vi } from 'vitest';
 import { createOrganization, createSession } from '../../../../tests/support/account-factories.ts';
-import { issueTemporaryPassword, sendRefresh, sendSignIn } from '../../../../tests/support/account-requests.ts';
+import {
+  issueTemporaryPassword,
+  requestResetCode,
+  sendRefresh,
+  sendSignIn,
+} from '../../../../tests/support/account-requests.ts';
 import { createAnonymousClient, createApiClient } from '../../../../tests/support/api-client.ts';
 import { dumpDatabase } from '../../../../tests/support/dump-database.ts';
 import { server } from '../../../../tests/support/test-server.ts';
@@ -11,12 +16,6 @@ const NEW_PASSWORD = 'towels and linen';
 
 function sendResetRequest({ email }: { email: string }) {
   return createAnonymousClient(server).post('/auth/password-reset-request').send({ email });
-}
-
-async function requestResetCode(user: { email: string }) {
-  await sendResetRequest(user).expect(204);
-  await server.runJobs();
-  return String(server.mailer.sentMails.at(-1)?.text.match(/\d{8}/));
 }
 
 function sendReset({ email }: { email: string }, code: string) {
@@ -28,7 +27,7 @@ describe('requestPasswordReset', () => {
     const { reporter } = await createOrganization(server);
     await (await createApiClient(server, reporter)).patch('/me').send({ locale: 'es' });
 
-    await requestResetCode(reporter);
+    await requestResetCode(server, reporter);
 
     expect(server.mailer.sentMails).toEqual([
       {
@@ -51,7 +50,7 @@ describe('requestPasswordReset', () => {
     const { admin, reporter } = await createOrganization(server);
     await (await createApiClient(server, admin)).patch(`/users/${reporter.id}`).send({ active: false });
 
-    await requestResetCode(reporter);
+    await requestResetCode(server, reporter);
 
     expect(server.mailer.sentMails).toEqual([]);
   });
@@ -60,7 +59,7 @@ describe('requestPasswordReset', () => {
     const { reporter } = await createOrganization(server);
     vi.spyOn(server.mailer, 'sendMail').mockRejectedValueOnce(new Error('421 Service not available'));
 
-    const code = await requestResetCode(reporter);
+    const code = await requestResetCode(server, reporter);
 
     expect((await sendReset(reporter, code)).status).toBe(204);
   });
@@ -68,7 +67,7 @@ describe('requestPasswordReset', () => {
   it('does not store the code', async () => {
     const { reporter } = await createOrganization(server);
 
-    const code = await requestResetCode(reporter);
+    const code = await requestResetCode(server, reporter);
 
     expect(await dumpDatabase(server)).not.toContain(code);
   });
@@ -85,7 +84,7 @@ describe('resetPassword', () => {
   it('replaces the password', async () => {
     const { reporter } = await createOrganization(server);
 
-    await sendReset(reporter, await requestResetCode(reporter));
+    await sendReset(reporter, await requestResetCode(server, reporter));
 
     expect((await sendSignIn(server, reporter)).status).toBe(401);
     expect((await sendSignIn(server, { ...reporter, password: NEW_PASSWORD })).status).toBe(200);
@@ -96,7 +95,7 @@ describe('resetPassword', () => {
     await issueTemporaryPassword(server, { admin, user: reporter });
     server.clock.advanceTime(milliseconds({ days: 8 }));
 
-    await sendReset(reporter, await requestResetCode(reporter));
+    await sendReset(reporter, await requestResetCode(server, reporter));
 
     const response = await sendSignIn(server, { ...reporter, password: NEW_PASSWORD });
     expect(response.body.user.mustChangePassword).toBe(false);
@@ -106,14 +105,14 @@ describe('resetPassword', () => {
     const { reporter } = await createOrganization(server);
     const session = await createSession(server, reporter);
 
-    await sendReset(reporter, await requestResetCode(reporter));
+    await sendReset(reporter, await requestResetCode(server, reporter));
 
     expect((await sendRefresh(server, session)).status).toBe(401);
   });
 
   it('accepts a code once, even in concurrent requests', async () => {
     const { reporter } = await createOrganization(server);
-    const code = await requestResetCode(reporter);
+    const code = await requestResetCode(server, reporter);
 
     const responses = await Promise.all([sendReset(reporter, code), sendReset(reporter, code)]);
 
@@ -125,7 +124,7 @@ describe('resetPassword', () => {
     { minutes: 15, expectedStatus: 422 },
   ])('returns $expectedStatus after $minutes minutes', async ({ minutes, expectedStatus }) => {
     const { reporter } = await createOrganization(server);
-    const code = await requestResetCode(reporter);
+    const code = await requestResetCode(server, reporter);
     server.clock.advanceTime(milliseconds({ minutes }));
 
     expect((await sendReset(reporter, code)).status).toBe(expectedStatus);
@@ -136,7 +135,7 @@ describe('resetPassword', () => {
     { attemptCount: 5, expectedStatus: 422 },
   ])('returns $expectedStatus after $attemptCount wrong codes', async ({ attemptCount, expectedStatus }) => {
     const { reporter } = await createOrganization(server);
-    const code = await requestResetCode(reporter);
+    const code = await requestResetCode(server, reporter);
     await Promise.all(Array.from({ length: attemptCount }, () => sendReset(reporter, 'xxxxxxxx').expect(422)));
 
     expect((await sendReset(reporter, code)).status).toBe(expectedStatus);
@@ -144,15 +143,15 @@ describe('resetPassword', () => {
 
   it('rejects a code after a newer one was mailed', async () => {
     const { reporter } = await createOrganization(server);
-    const firstCode = await requestResetCode(reporter);
-    await requestResetCode(reporter);
+    const firstCode = await requestResetCode(server, reporter);
+    await requestResetCode(server, reporter);
 
     expect((await sendReset(reporter, firstCode)).body.code).toBe('reset_code_invalid');
   });
 
   it('rejects a code that was mailed to a previous email', async () => {
     const { admin, reporter } = await createOrganization(server);
-    const code = await requestResetCode(reporter);
+    const code = await requestResetCode(server, reporter);
     const email = `${randomUUID()}@example.com`;
     await (await createApiClient(server, admin)).patch(`/users/${reporter.id}`).send({ email }).expect(200);
 
@@ -161,7 +160,7 @@ describe('resetPassword', () => {
 
   it('returns the same problem for a wrong code and an unknown email', async () => {
     const { reporter } = await createOrganization(server);
-    await requestResetCode(reporter);
+    await requestResetCode(server, reporter);
 
     const wrongCode = await sendReset(reporter, 'xxxxxxxx');
     const unknownEmail = await sendReset({ email: 'nobody@example.com' }, 'xxxxxxxx');

@@ -7,7 +7,7 @@ import { recordAuditEvent } from '../../audit/record-audit-event.ts';
 import { deleteUserDevices } from '../../notifications/devices.ts';
 import { hashPassword } from '../passwords.ts';
 import { computeKeyedHash } from '../secret-tokens.ts';
-import { findAccountByEmail, replacePassword } from './credentials.ts';
+import { findAccountByEmail, lockPasswordHash, replacePassword } from './credentials.ts';
 import { consumeRateLimit } from './rate-limits.ts';
 import type { PasswordReset } from './schemas.ts';
 import { sendResetCodeJob } from './send-reset-code-job.ts';
@@ -35,6 +35,7 @@ async function attemptResetCode(
   userId: string,
   code: string,
 ): Promise<boolean> {
+  await lockPasswordHash(tx, userId);
   const [resetCode] = await tx
     .update(passwordResetCodes)
     .set({ attemptCount: sql`${passwordResetCodes.attemptCount} + 1` })

@@ -8,17 +8,18 @@ import type { Job } from '../../../jobs/job.ts';
 import { MAIL_TEXTS } from '../mail-texts.ts';
 import { generateRandomText } from '../passwords.ts';
 import { computeKeyedHash } from '../secret-tokens.ts';
+import { lockPasswordHash } from './credentials.ts';
 import { RESET_CODE_LENGTH } from './schemas.ts';
 
 const RESET_CODE_LIFETIME_MINUTES = 15;
 
 /** Replaces the user's reset code, and returns the mail that delivers it. Returns undefined for an inactive user. */
 async function issueResetCode({ tx, clock, settings }: TransactionContext, userId: string): Promise<Mail | undefined> {
+  await lockPasswordHash(tx, userId);
   const [user] = await tx
     .select()
     .from(users)
-    .where(and(eq(users.id, userId), eq(users.active, true)))
-    .for('share');
+    .where(and(eq(users.id, userId), eq(users.active, true)));
   if (!user?.email) return undefined;
 
   const code = generateRandomText('0123456789', RESET_CODE_LENGTH);

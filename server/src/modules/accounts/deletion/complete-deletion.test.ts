@@ -8,8 +8,11 @@ import {
   createSubmittedInspection,
   readInspection,
   requestRetake,
+  startInspection,
 } from '../../../../tests/support/inspection-factories.ts';
 import { createListing } from '../../../../tests/support/listing-factories.ts';
+import { createDamageReport } from '../../../../tests/support/report-factories.ts';
+import { createListingScenario, createReviewScenario } from '../../../../tests/support/scenario-factories.ts';
 import { server } from '../../../../tests/support/test-server.ts';
 import { completeDueDeletionsJob } from './complete-due-deletions-job.ts';
 
@@ -81,6 +84,27 @@ it.each([
   await deleteUser(admin, reporter);
 
   expect((await readInspection(server, inspection)).roomChecks[0].retakeRequests[0].reason).toBe(expectedReason);
+});
+
+it('replaces the name in an acceptance note', async () => {
+  const { admin, reporter, managerClient, inspection, roomCheckPath } = await createReviewScenario(server, 'flagged');
+  await managerClient
+    .post(`${roomCheckPath}/acceptance`)
+    .send({ expectedRevision: inspection.revision, note: 'Marta Ruiz fixed it.' });
+
+  await deleteUser(admin, reporter);
+
+  expect(JSON.stringify(await readInspection(server, inspection))).toContain('"Former staff fixed it."');
+});
+
+it('replaces the name in a problem report', async () => {
+  const { admin, reporter, listing } = await createListingScenario(server);
+  const inspection = await startInspection(server, { listing, reporter });
+  await createDamageReport(server, { reporter, inspection, note: 'Cracked mirror. Marta Ruiz' });
+
+  await deleteUser(admin, reporter);
+
+  expect(JSON.stringify(await readInspection(server, inspection))).toContain('"Cracked mirror. Former staff"');
 });
 
 it('revokes the password and the sessions', async () => {

@@ -2,13 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { milliseconds } from 'date-fns/milliseconds';
 import { expect, it } from 'vitest';
 import { createOrganization } from '../../../../tests/support/account-factories.ts';
+import { createSetupToken } from '../../../../tests/support/account-requests.ts';
 import { createAnonymousClient } from '../../../../tests/support/api-client.ts';
 import { server } from '../../../../tests/support/test-server.ts';
-import { createSetupLink } from './setup.ts';
-
-async function createSetupToken() {
-  return (await createSetupLink(server, server.url)).split('#token=')[1];
-}
 
 function buildSetupBody(setupToken: string, email = `${randomUUID()}@example.com`) {
   return { setupToken, organizationName: 'Pine Lodge', displayName: 'Sam Reed', email, password: 'towels and linen' };
@@ -21,7 +17,7 @@ function sendSetup(setupToken: string, email?: string) {
 it('creates the organization and signs its administrator in to the console', async () => {
   const client = createAnonymousClient(server);
 
-  await client.post('/organization').send(buildSetupBody(await createSetupToken()));
+  await client.post('/organization').send(buildSetupBody(await createSetupToken(server)));
 
   expect((await client.post('/auth/console/refresh')).body.user).toMatchObject({
     displayName: 'Sam Reed',
@@ -32,7 +28,7 @@ it('creates the organization and signs its administrator in to the console', asy
 });
 
 it('accepts a link once, even in concurrent requests', async () => {
-  const setupToken = await createSetupToken();
+  const setupToken = await createSetupToken(server);
 
   const responses = await Promise.all([sendSetup(setupToken), sendSetup(setupToken)]);
 
@@ -40,7 +36,7 @@ it('accepts a link once, even in concurrent requests', async () => {
 });
 
 it('rejects a link after 7 days', async () => {
-  const setupToken = await createSetupToken();
+  const setupToken = await createSetupToken(server);
   server.clock.advanceTime(milliseconds({ days: 7 }));
 
   expect((await sendSetup(setupToken)).body.code).toBe('setup_link_invalid');
@@ -48,7 +44,7 @@ it('rejects a link after 7 days', async () => {
 
 it('keeps the link valid after rejecting an email that is taken', async () => {
   const { admin } = await createOrganization(server);
-  const setupToken = await createSetupToken();
+  const setupToken = await createSetupToken(server);
 
   await sendSetup(setupToken, admin.email).expect(409);
 
@@ -56,7 +52,7 @@ it('keeps the link valid after rejecting an email that is taken', async () => {
 });
 
 it('keeps the link valid after verifying it', async () => {
-  const setupToken = await createSetupToken();
+  const setupToken = await createSetupToken(server);
 
   await createAnonymousClient(server).post('/setup-link/verification').send({ setupToken }).expect(204);
 
