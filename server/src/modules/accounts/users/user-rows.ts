@@ -1,9 +1,9 @@
-import { and, count, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
-import { QueryBuilder, type AnyPgColumn } from 'drizzle-orm/pg-core';
+import { and, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { Transaction } from '../../../db/database.ts';
 import { isUniqueViolation } from '../../../db/query-helpers.ts';
-import { listingAccess, listings, users } from '../../../db/schema/index.ts';
+import { users } from '../../../db/schema/index.ts';
 import { ConflictError, NotFoundError } from '../../../http/errors.ts';
 import { decodeCursor } from '../../../http/pagination.ts';
 import { idSchema } from '../../../http/schemas.ts';
@@ -13,17 +13,18 @@ export type UserRow = typeof users.$inferSelect;
 
 const nameSortKeySchema = z.tuple([nameSchema, idSchema]);
 
-const listingCountQuery = new QueryBuilder()
-  .select({ count: count() })
-  .from(listingAccess)
-  .innerJoin(listings, eq(listings.id, listingAccess.listingId))
-  .where(and(eq(listingAccess.userId, users.id), isNull(listings.deletedAt)));
+// A scalar subquery looks up each chosen listing by id. With a join, PostgreSQL scans all listings once per user.
+const listingCount = sql<number>`(
+  select count(*)::int from listing_access
+  where listing_access.user_id = users.id
+    and (select deleted_at is null from listings where listings.id = listing_access.listing_id)
+)`;
 
 /** For queries that exclude deleted users, who alone have no email. */
 export const userProfileColumns = {
   ...getTableColumns(users),
   email: sql<string>`${users.email}`,
-  listingCount: sql`${listingCountQuery}`.mapWith(Number),
+  listingCount,
 };
 
 export function buildUserCondition(userId: string): SQL | undefined {
