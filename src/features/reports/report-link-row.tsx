@@ -27,7 +27,7 @@ export function ReportLinkRow({ share, timezone }: ReportLinkRowProps): ReactEle
     const isConfirmed = await confirmAction({
       title: t('reports.revokeTitle'),
       message: t('reports.revokeMessage'),
-      confirmLabel: t('reports.revoke'),
+      confirmLabel: t('reports.revokeConfirm'),
       isDestructive: true,
     });
     if (isConfirmed) revocation.mutate({ path: { reportShareId: share.id } });
@@ -46,7 +46,7 @@ export function ReportLinkRow({ share, timezone }: ReportLinkRowProps): ReactEle
           label={t('reports.revoke')}
           accessibilityLabel={t('reports.revokeLabel', { expiry })}
           isLoading={revocation.isPending}
-          onPress={revokeLink}
+          onPress={() => void revokeLink()}
         />
       }
     />

@@ -26,7 +26,7 @@ export function ShareReportOptions({ inspection }: { inspection: Schemas['Inspec
   const pdfMutation = useMutation({
     async mutationFn() {
       const { html } = await apiClient.getReport(
-        { path, query: { includeProblemReports } },
+        { path, query: { includeProblemReports: `${includeProblemReports}` } },
         { timeoutMs: REPORT_TIMEOUT_MS },
       );
       await sharing.sharePdf({ html, fileName: getReportFileName(inspection) });

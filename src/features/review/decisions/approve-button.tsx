@@ -44,7 +44,7 @@ export function ApproveButton({ inspection, undecidedCount }: ApproveButtonProps
       label={canApprove ? t('review.approve.action') : t('review.approve.undecided', { count: undecidedCount })}
       disabled={!canApprove}
       isLoading={mutation.isPending}
-      onPress={approveInspection}
+      onPress={() => void approveInspection()}
     />
   );
 }

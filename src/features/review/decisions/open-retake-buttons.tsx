@@ -29,7 +29,7 @@ export function OpenRetakeButtons({ inspectionId, roomName, retake }: OpenRetake
     const isConfirmed = await confirmAction({
       title: t('review.retake.cancelTitle'),
       message: t('review.retake.cancelMessage'),
-      confirmLabel: t('review.retake.cancel'),
+      confirmLabel: t('review.retake.cancelConfirm'),
       cancelLabel: t('review.retake.keep'),
       isDestructive: true,
     });
@@ -52,7 +52,7 @@ export function OpenRetakeButtons({ inspectionId, roomName, retake }: OpenRetake
           label={t('review.retake.cancel')}
           accessibilityLabel={t('review.retake.cancelLabel', { room: roomName })}
           isLoading={cancellation.isPending}
-          onPress={cancelRetake}
+          onPress={() => void cancelRetake()}
         />
         <Button
           size="medium"

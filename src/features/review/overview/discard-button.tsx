@@ -24,7 +24,7 @@ export function DiscardButton({ inspectionId }: { inspectionId: string }): React
       variant="critical"
       label={t('review.running.discard')}
       isLoading={mutation.isPending}
-      onPress={discardInspection}
+      onPress={() => void discardInspection()}
     />
   );
 }

@@ -15,5 +15,6 @@ export const reports = {
   revokeLabel: 'Revoke link: {{expiry}}',
   revokeTitle: 'Revoke this link?',
   revokeMessage: 'Nobody will be able to open the report or its photos with it.',
+  revokeConfirm: 'Revoke link',
   revoked: 'Link revoked',
 } as const;

@@ -94,6 +94,7 @@ export const review = {
     cancelLabel: 'Cancel retake of {{room}}',
     cancelTitle: 'Cancel this retake?',
     cancelMessage: 'The room goes back to the result of its latest photos.',
+    cancelConfirm: 'Yes, cancel',
     keep: 'Keep it',
     canceled: 'Retake canceled',
   },

@@ -17,5 +17,6 @@ export const reports: Translation<'reports'> = {
   revokeLabel: 'Revocar enlace: {{expiry}}',
   revokeTitle: '¿Revocar este enlace?',
   revokeMessage: 'Nadie podrá abrir con él el informe ni sus fotos.',
+  revokeConfirm: 'Sí, revocar',
   revoked: 'Enlace revocado',
 };

@@ -96,6 +96,7 @@ export const review: Translation<'review'> = {
     cancelLabel: 'Anular la repetición de {{room}}',
     cancelTitle: '¿Anular esta repetición?',
     cancelMessage: 'La habitación vuelve al resultado de sus fotos más recientes.',
+    cancelConfirm: 'Sí, anular',
     keep: 'Mantener',
     canceled: 'Repetición anulada',
   },

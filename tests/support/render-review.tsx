@@ -1,0 +1,39 @@
+import { act } from '@testing-library/react-native';
+
+import { InspectionReview } from '@/features/review/inspection-review';
+import type { Schemas } from '@/lib/api';
+
+import { emitAppState } from './app-state';
+import { renderWithProviders, type RenderOptions } from './render-with-providers';
+import type { TestServices } from './test-services';
+
+interface RenderedReview {
+  apiClient: TestServices['apiClient'];
+  onContinue: jest.Mock;
+  /** Changes the server's answer, and makes the screen refetch it. */
+  updateInspection(inspection: Schemas['Inspection']): Promise<void>;
+}
+
+export async function renderReview(
+  inspection: Schemas['Inspection'],
+  options: RenderOptions = {},
+): Promise<RenderedReview> {
+  const onContinue = jest.fn();
+  const { services } = await renderWithProviders(
+    <InspectionReview inspectionId={inspection.id} onContinue={onContinue} />,
+    {
+      ...options,
+      api: { getInspection: async () => inspection, ...options.api },
+    },
+  );
+
+  async function updateInspection(nextInspection: Schemas['Inspection']): Promise<void> {
+    services.apiClient.getInspection.mockResolvedValue(nextInspection);
+    await act(async () => {
+      emitAppState('background');
+      emitAppState('active');
+    });
+  }
+
+  return { apiClient: services.apiClient, onContinue, updateInspection };
+}
