@@ -22,17 +22,17 @@ export function Skeleton({
   cornerRadius = radius.sm,
 }: SkeletonProps): ReactElement {
   const { colors } = useTheme();
-  const opacity = useSharedValue(1);
+  const opacity = useSharedValue(0.8);
   const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true));
+    opacity.set(withRepeat(withTiming(0.4, { duration: PULSE_DURATION_MS }), -1, true));
   }, [opacity]);
 
   return (
     <Animated.View
       style={[
-        { width, borderRadius: cornerRadius, backgroundColor: colors.fillPressed },
+        { width, borderRadius: cornerRadius, backgroundColor: colors.fieldBorder },
         aspectRatio ? { aspectRatio } : { height },
         opacityStyle,
       ]}

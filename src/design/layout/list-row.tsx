@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { View, type PressableProps } from 'react-native';
+import { PixelRatio, View, type PressableProps } from 'react-native';
 
 import { Icon } from '../content/icon';
 import { Text } from '../content/text';
@@ -28,6 +28,10 @@ interface ListRowProps extends Pick<
   disabled?: boolean;
 }
 
+const MIN_TEXT_WIDTH = 130;
+/** A longer title takes the row's full width, which moves the badge below it. */
+const MAX_INLINE_TITLE_LENGTH = 30;
+
 export function ListRow({
   title,
   titleSuffix,
@@ -44,13 +48,14 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const style = [styles.row, isSelected && styles.selected, disabled && styles.disabled];
+  const textBasis = title.length > MAX_INLINE_TITLE_LENGTH ? '100%' : MIN_TEXT_WIDTH * PixelRatio.getFontScale();
   const isChevronVisible = hasChevron ?? (onPress !== undefined && !badge && !trailing);
 
   const content = (
     <>
       {leading}
       <View style={styles.body}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: textBasis }]}>
           <Text weight="medium" color={isDestructive ? 'critical' : 'text'}>
             {title}
             {titleSuffix !== undefined && <Text color="muted"> {titleSuffix}</Text>}
@@ -104,5 +109,5 @@ const useStyles = createStyles(({ colors }) => ({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  text: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -1,6 +1,7 @@
 import type { ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSurface } from '../layout/surface';
 import { useLayout } from '../layout/use-layout';
 import { spacing } from '../theme/metrics';
 
@@ -8,6 +9,7 @@ import { spacing } from '../theme/metrics';
 export function useContentStyle(): ViewStyle {
   const { gutter, maxContentWidth } = useLayout();
   const insets = useSafeAreaInsets();
+  const isOnPage = useSurface() === 'page';
 
   return {
     flexGrow: 1,
@@ -15,6 +17,7 @@ export function useContentStyle(): ViewStyle {
     width: '100%',
     maxWidth: maxContentWidth,
     paddingHorizontal: gutter,
+    paddingTop: isOnPage ? 0 : spacing.sm,
     paddingBottom: insets.bottom + spacing.lg,
   };
 }

@@ -16,16 +16,16 @@ interface CoverCardProps {
 
 export const COVER_ASPECT_RATIO = 2.1;
 
-export function CoverCard({ rooms, serverListing }: CoverCardProps): ReactElement {
+export function CoverCard({ rooms, serverListing }: CoverCardProps): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const lastInspection = serverListing?.recentInspections[0];
+  const hasPhoto = rooms.some((room) => room.shots.length > 0);
+  if (!hasPhoto && !serverListing?.addressNote) return null;
 
   return (
     <Card style={styles.card}>
-      {rooms.some((room) => room.shots.length > 0) && (
-        <ReferencePhoto rooms={rooms} aspectRatio={COVER_ASPECT_RATIO} cornerRadius={0} />
-      )}
+      {hasPhoto && <ReferencePhoto rooms={rooms} aspectRatio={COVER_ASPECT_RATIO} cornerRadius={0} />}
       {serverListing && (
         <Stack gap="xxs" style={styles.summary}>
           {serverListing.addressNote ? (

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createProblemError } from '@dev/fakes/fake-api-client';
 import { createListing, createListingInspection, createRoom } from '@tests/support/fixtures/listings';
-import { getPathname, renderApp } from '@tests/support/render-app';
+import { renderApp } from '@tests/support/render-app';
 import { pressButton } from '@tests/support/press-button';
 
 const REPORTER_ACTIONS = { canStartInspection: true, canEdit: false, canCopy: false };
@@ -45,12 +45,12 @@ it("opens a room's reference photos when canEdit is false", async () => {
   expect(screen.getByText('Bedroom · Bed from doorway')).toBeOnTheScreen();
 });
 
-it('leads a Manager from a listing without rooms to the room list', async () => {
+it('leads a Manager from a listing without rooms to the new room form', async () => {
   await renderDetail({ rooms: [] });
 
   await pressButton('Add rooms');
 
-  expect(getPathname()).toBe('/listings/listing-1/rooms');
+  expect(await screen.findByText('New room')).toBeOnTheScreen();
 });
 
 it('shows "No access" after a 404', async () => {

@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Callout, ListSkeleton, radius, Screen, ScreenScrollView, Skeleton } from '@/design';
+import { ActionBar, Button, Callout, ListSkeleton, radius, Screen, ScreenScrollView, Skeleton } from '@/design';
 import { StartInspectionBar } from '@/features/inspections/start-inspection-bar';
 import { isAccessError } from '@/lib/api';
 import { useIsManager } from '@/lib/session';
@@ -9,6 +11,7 @@ import { useIsReadOnly } from '@/lib/subscription';
 import { QueryView } from '@/lib/ui/query-view';
 
 import { ConnectionCallout } from '../connection-callout';
+import { NoRoomsState } from '../no-rooms-state';
 import { useListing } from '../use-listing';
 import { COVER_ASPECT_RATIO, CoverCard } from './cover-card';
 import { ListingMenu } from './listing-menu';
@@ -30,7 +33,9 @@ export function ListingDetail({ listingId }: { listingId: string }): ReactElemen
   const query = useListing(listingId);
   const { serverListing } = query;
   const visibleListing = isAccessError(query.error) ? undefined : query.data;
-  const incompleteRoomCount = visibleListing?.snapshot.rooms.filter(({ shots }) => shots.length === 0).length ?? 0;
+  const rooms = visibleListing?.snapshot.rooms ?? [];
+  const hasRooms = rooms.length > 0;
+  const incompleteRoomCount = rooms.filter(({ shots }) => shots.length === 0).length;
   const canEdit = serverListing?.actions.canEdit ?? (isManager && !isReadOnly);
 
   return (
@@ -51,12 +56,28 @@ export function ListingDetail({ listingId }: { listingId: string }): ReactElemen
                   message={t('listings.detail.incompleteMessage')}
                 />
               )}
-              <CoverCard rooms={listing.snapshot.rooms} serverListing={serverListing} />
-              <RoomsCard listingId={listingId} rooms={listing.snapshot.rooms} canEdit={canEdit} />
-              {listing.snapshot.rooms.length > 0 && <OfflineSaveCard listing={listing} />}
+              <CoverCard rooms={rooms} serverListing={serverListing} />
+              {hasRooms ? (
+                <>
+                  <RoomsCard listingId={listingId} rooms={rooms} canEdit={canEdit} />
+                  <OfflineSaveCard listing={listing} />
+                </>
+              ) : (
+                <NoRoomsState canEdit={canEdit} />
+              )}
               <RecentInspectionsCard listing={listing} serverListing={serverListing} />
             </ScreenScrollView>
-            <StartInspectionBar listing={listing} />
+            {canEdit && !hasRooms ? (
+              <ActionBar>
+                <Button
+                  icon={Plus}
+                  label={t('listings.detail.addRooms')}
+                  onPress={() => router.navigate(`/listings/${listingId}/rooms?action=add`)}
+                />
+              </ActionBar>
+            ) : (
+              <StartInspectionBar listing={listing} />
+            )}
           </>
         )}
       </QueryView>

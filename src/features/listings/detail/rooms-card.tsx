@@ -1,11 +1,9 @@
 import { router } from 'expo-router';
-import BedDouble from 'lucide-react-native/icons/bed-double';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, EmptyState, PhotoViewer, TextButton } from '@/design';
+import { Card, PhotoViewer, TextButton } from '@/design';
 import type { Schemas } from '@/lib/api';
 import { useReferenceSource } from '@/lib/upload-queue';
 
@@ -38,20 +36,6 @@ export function RoomsCard({ listingId, rooms, canEdit }: RoomsCardProps): ReactE
   function openRoom(roomId: string): void {
     if (canEdit) router.navigate(`/listings/${listingId}/rooms/${roomId}`);
     else setImageIndex(images.findIndex((image) => image.roomId === roomId));
-  }
-
-  if (rooms.length === 0) {
-    return (
-      <Card>
-        <EmptyState
-          icon={BedDouble}
-          tone={canEdit ? 'brand' : 'neutral'}
-          title={t('listings.detail.noRoomsTitle')}
-          description={canEdit ? t('listings.detail.noRoomsManager') : t('listings.detail.noRoomsReporter')}
-          action={canEdit ? { label: t('listings.detail.addRooms'), icon: Plus, onPress: openRoomList } : undefined}
-        />
-      </Card>
-    );
   }
 
   return (

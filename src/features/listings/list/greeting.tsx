@@ -21,9 +21,10 @@ export function Greeting({ counts, retakeCount }: GreetingProps): ReactElement {
   const dayPeriod = getDayPeriod(use(CurrentTimeContext).getHours());
 
   function getHeadline(): string {
+    if (!isManager && retakeCount > 0) return t('listings.headline.assignedRetakes', { count: retakeCount });
     if (!counts) return t('listings.headline.default');
     if (counts.all === 0) return t('listings.headline.welcome');
-    return isManager ? getManagerHeadline(t, counts) : getReporterHeadline(t, counts, retakeCount);
+    return isManager ? getManagerHeadline(t, counts) : getReporterHeadline(t, counts);
   }
 
   return (

@@ -14,11 +14,10 @@ it.each([
 });
 
 it.each([
-  [{ all: 5 }, 2, '2 rooms need a retake'],
-  [{ all: 5, ready: 1, in_progress: 1 }, 0, '3 listings not started'],
-  [{ all: 2, ready: 1, needs_review: 1 }, 0, "You're all caught up"],
-])("derives a Reporter's headline from counts=%j and retakeCount=%i", (counts, retakeCount, expected) => {
-  expect(getReporterHeadline(i18n.t, createListingCounts(counts), retakeCount)).toBe(expected);
+  [{ all: 5, ready: 1, in_progress: 1 }, '3 listings not started'],
+  [{ all: 2, ready: 1, needs_review: 1 }, "You're all caught up"],
+])("derives a Reporter's headline from counts=%j", (counts, expected) => {
+  expect(getReporterHeadline(i18n.t, createListingCounts(counts))).toBe(expected);
 });
 
 it.each([

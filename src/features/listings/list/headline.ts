@@ -10,9 +10,7 @@ export function getManagerHeadline(t: TFunction, counts: Schemas['ListingCounts'
   return status ? t(`listings.headline.${status}`, { count: counts[status] }) : t('listings.headline.done');
 }
 
-export function getReporterHeadline(t: TFunction, counts: Schemas['ListingCounts'], retakeCount: number): string {
-  if (retakeCount > 0) return t('listings.headline.assignedRetakes', { count: retakeCount });
-
+export function getReporterHeadline(t: TFunction, counts: Schemas['ListingCounts']): string {
   const notStartedCount = TURNOVER_STATUSES.reduce((remainder, status) => remainder - counts[status], counts.all);
   return notStartedCount > 0
     ? t('listings.headline.notStarted', { count: notStartedCount })

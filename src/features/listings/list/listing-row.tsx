@@ -2,15 +2,12 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/design';
-import type { Schemas } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { MediaImage } from '@/lib/media';
-import type { StoredListing } from '@/lib/upload-queue';
 
 import { ReferencePhoto } from '../reference-photo';
 import { ListingBadge } from './listing-badge';
-
-export type ListingItem = Schemas['ListingSummary'] | StoredListing;
+import type { ListingItem } from './use-listing-items';
 
 interface ListingRowProps extends Partial<ComponentProps<typeof ListRow>> {
   listing: ListingItem;

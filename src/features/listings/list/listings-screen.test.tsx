@@ -8,6 +8,8 @@ import {
   createListingInspection,
   createListingSummary,
 } from '@tests/support/fixtures/listings';
+import { createBedroomRetake } from '@tests/support/fixtures/capture';
+import { createInspectionSummary, createPage } from '@tests/support/fixtures/review';
 import { getPathname, renderApp } from '@tests/support/render-app';
 import { pressButton } from '@tests/support/press-button';
 
@@ -80,6 +82,29 @@ it('loads the listings on retry after a 500', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByText('Harbor Suite')).toBeOnTheScreen();
+});
+
+it("counts a Reporter's open retakes in the headline", async () => {
+  await renderApp({ role: 'reporter', api: { listRetakeRequests: async () => createPage(createBedroomRetake()) } });
+
+  expect(await screen.findByRole('heading', { name: '1 room needs a retake' })).toBeOnTheScreen();
+});
+
+it('links a Manager to their own retakes', async () => {
+  await renderApp({ api: { listRetakeRequests: async () => createPage(createBedroomRetake()) } });
+
+  await pressButton(/Your retakes/);
+
+  expect(getPathname()).toBe('/retakes');
+});
+
+it('resumes an inspection that the user started on another phone', async () => {
+  const inspection = createInspectionSummary({ id: 'inspection-7', status: 'in_progress' });
+  await renderApp({ role: 'reporter', api: { listInspections: async () => createPage(inspection) } });
+
+  await pressButton(/^Resume/);
+
+  expect(getPathname()).toBe('/inspections/inspection-7/run');
 });
 
 describe('after a cold launch without a connection', () => {

@@ -6,22 +6,23 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, IconTile, ListRow } from '@/design';
 import { useIsManager } from '@/lib/session';
-import { useLocalInspections } from '@/lib/upload-queue';
+
+import { useResumableInspections } from './use-resumable-inspections';
 
 /** Links to the user's unfinished inspections and, for a Manager, who has no Retakes tab, to their retakes. */
 export function PendingWorkCard({ retakeCount }: { retakeCount: number }): ReactElement | null {
   const { t } = useTranslation();
   const hasRetakesRow = useIsManager() && retakeCount > 0;
-  const inspections = useLocalInspections().filter(({ status }) => status === 'in_progress');
+  const inspections = useResumableInspections();
   if (inspections.length === 0 && !hasRetakesRow) return null;
 
   return (
     <Card variant="rows">
-      {inspections.map(({ id, listing, capturedCount, shotCount }) => (
+      {inspections.map(({ id, listingName, detail }) => (
         <ListRow
           key={id}
-          title={t('listings.resume.title', { name: listing.name })}
-          detail={t('listings.resume.progress', { captured: capturedCount, count: shotCount })}
+          title={t('listings.resume.title', { name: listingName })}
+          detail={detail}
           leading={<IconTile icon={Camera} tone="brand" size={44} />}
           onPress={() => router.navigate(`/inspections/${id}/run`)}
         />

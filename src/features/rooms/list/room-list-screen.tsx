@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
-import BedDouble from 'lucide-react-native/icons/bed-double';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar, Button, EmptyState, Screen, ScreenScrollView } from '@/design';
+import { ActionBar, Button, Screen, ScreenScrollView } from '@/design';
 import { ConnectionCallout } from '@/features/listings/connection-callout';
+import { NoRoomsState } from '@/features/listings/no-rooms-state';
 import { useListing } from '@/features/listings/use-listing';
 import { SubscriptionBanner, useIsReadOnly } from '@/lib/subscription';
 import { QueryView } from '@/lib/ui/query-view';
@@ -15,10 +15,10 @@ import { RoomList } from './room-list';
 
 export function RoomListScreen(): ReactElement {
   const { t } = useTranslation();
-  const { listingId } = useLocalSearchParams<{ listingId: string }>();
+  const { listingId, action } = useLocalSearchParams<{ listingId: string; action?: 'add' }>();
   const query = useListing(listingId);
   const isReadOnly = useIsReadOnly();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(action === 'add');
   const callout = isReadOnly ? (
     <SubscriptionBanner />
   ) : (
@@ -35,11 +35,7 @@ export function RoomListScreen(): ReactElement {
             ) : (
               <ScreenScrollView>
                 {callout}
-                <EmptyState
-                  icon={BedDouble}
-                  title={t('listings.detail.noRoomsTitle')}
-                  description={t('listings.detail.noRoomsManager')}
-                />
+                <NoRoomsState canEdit={!isReadOnly} />
               </ScreenScrollView>
             )}
             <ActionBar>
