@@ -7,8 +7,8 @@ import { rotateImage, type RgbImage } from './decode.ts';
 import { IDENTITY_TRANSFORM, type Transform } from './geometry.ts';
 import { cv, withMatScope, type Mat } from './opencv.ts';
 
-/** Photos of one view measure 0.5 or more, unrelated photos up to 0.2. */
-const MIN_CORRELATION = 0.35;
+/** Unrelated photos measure up to 0.2; photos of one view about 0.4 after a long step and a change of lighting. */
+const MIN_CORRELATION = 0.3;
 const MIN_REFERENCE_COVERAGE = 0.6;
 
 /** The clockwise rotations to try on the check photo, each with the transform that undoes it. */

@@ -8,6 +8,13 @@ await new Promise<void>((resolve) => {
   Object.assign(cv, { onRuntimeInitialized: resolve });
 });
 
+// The package's declarations omit this method.
+declare module '@techstark/opencv-js' {
+  interface Feature2D {
+    compute(image: OpenCv.Mat, keypoints: OpenCv.KeyPointVector, descriptors: OpenCv.Mat): void;
+  }
+}
+
 export type Mat = OpenCv.Mat;
 
 interface Deletable {

@@ -3,25 +3,29 @@ import { cv, withMatScope, type Mat, type MatScope } from '../opencv.ts';
 import type { KeypointMatch } from './keypoints.ts';
 
 /** As a fraction of the frame. Loose, so that the fit covers near furniture as well as the far wall. */
-const MAX_REPROJECTION_ERROR = 0.025;
-const MIN_INLIER_COUNT = 12;
+const MAX_REPROJECTION_ERROR = 0.05;
+const MIN_INLIER_COUNT = 10;
 const MIN_TILT_COSINE = Math.cos(Math.PI / 4);
 
 /** Fits the homography from reference to check coordinates, or returns null if too few matches agree on one. */
 export function fitHomography(matches: KeypointMatch[]): Transform | null {
   if (matches.length < MIN_INLIER_COUNT) return null;
   return withMatScope((scope) => {
-    const source = createPointMat(
-      scope,
-      matches.map(({ reference }) => reference),
-    );
-    const target = createPointMat(
-      scope,
-      matches.map(({ check }) => check),
-    );
+    // RANSAC fits an affine transform, because a homography bends to collect outliers.
     const inlierMask = scope.createMat();
-    const homography = scope.add(cv.findHomography(source, target, cv.RANSAC, MAX_REPROJECTION_ERROR, inlierMask));
-    return homography.empty() || cv.countNonZero(inlierMask) < MIN_INLIER_COUNT ? null : [...homography.data64F];
+    const affine = scope.add(
+      cv.estimateAffine2D(...createPointMats(scope, matches), inlierMask, cv.RANSAC, MAX_REPROJECTION_ERROR),
+    );
+    const inliers = matches.filter((_, index) => inlierMask.data[index]);
+    if (affine.empty() || inliers.length < MIN_INLIER_COUNT) return null;
+
+    // The corners keep the homography close to the affine transform where the frame has no matches.
+    const corners = getCorners(FULL_FRAME).map((corner) => ({
+      reference: corner,
+      check: transformPoint(corner, [...affine.data64F, 0, 0, 1]),
+    }));
+    const homography = scope.add(cv.findHomography(...createPointMats(scope, [...inliers, ...corners])));
+    return homography.empty() ? null : [...homography.data64F];
   });
 }
 
@@ -40,7 +44,11 @@ function subtractPoints(end: Point, start: Point): Point {
   return { x: end.x - start.x, y: end.y - start.y };
 }
 
-function createPointMat(scope: MatScope, points: Point[]): Mat {
-  const coordinates = points.flatMap(({ x, y }) => [x, y]);
-  return scope.add(cv.matFromArray(points.length, 1, cv.CV_32FC2, coordinates));
+function createPointMats(scope: MatScope, matches: KeypointMatch[]): [reference: Mat, check: Mat] {
+  const referenceCoordinates = matches.flatMap(({ reference }) => [reference.x, reference.y]);
+  const checkCoordinates = matches.flatMap(({ check }) => [check.x, check.y]);
+  return [
+    scope.add(cv.matFromArray(matches.length, 1, cv.CV_32FC2, referenceCoordinates)),
+    scope.add(cv.matFromArray(matches.length, 1, cv.CV_32FC2, checkCoordinates)),
+  ];
 }
