@@ -4,7 +4,7 @@ import type { Mailer } from './mailer.ts';
 
 const TIMEOUT_MS = 10_000;
 
-export interface SmtpMailerOptions {
+interface SmtpMailerOptions {
   /** `smtp://user:password@host:587` for STARTTLS, or `smtps://user:password@host:465` for implicit TLS. */
   url: string;
   from: string;

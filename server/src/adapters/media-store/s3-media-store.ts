@@ -15,7 +15,7 @@ import { MediaNotFoundError, type MediaStore } from './media-store.ts';
 const CONNECTION_TIMEOUT_MS = 5_000;
 const SOCKET_TIMEOUT_MS = 30_000;
 
-export interface S3MediaStoreOptions {
+interface S3MediaStoreOptions {
   /** The URL of an S3-compatible server. Omitted for Amazon S3. */
   endpoint?: string;
   region: string;

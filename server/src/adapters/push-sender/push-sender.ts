@@ -16,7 +16,7 @@ export interface PushMessage {
 }
 
 /** `invalid_token` is permanent, so the caller deletes the token. `skipped` means that the platform has no credentials. */
-export type PushResult = 'sent' | 'invalid_token' | 'skipped';
+type PushResult = 'sent' | 'invalid_token' | 'skipped';
 
 export interface PushSender {
   /** Rejects on any failure that is not specific to `message.deviceToken`, so that the caller can retry. */
