@@ -72,6 +72,15 @@ describe('a copy', () => {
     expect(copy.snapshot.rooms[0].shots[0].ignoreRegions).toEqual([{ x: 0, y: 0, w: 0.5, h: 0.25 }]);
   });
 
+  it('keeps a room that has no shots', async () => {
+    const { client, shotPath, requestCopy, completeCopy } = await createSource();
+    await client.delete(shotPath);
+
+    const copy = await completeCopy(await requestCopy(['Unit 12']));
+
+    expect(copy.snapshot.rooms[0]).toMatchObject({ name: 'Bedroom', shots: [] });
+  });
+
   it('has no inspections', async () => {
     const { listing, reporter, requestCopy, completeCopy } = await createSource();
     await insertInspection(server, { listing, reporter, status: 'approved' });

@@ -16,21 +16,16 @@ async function copyRoom(
   const { tx } = context;
   const roomId = randomUUID();
   await tx.insert(rooms).values({ ...scope, id: roomId, name, type, sortOrder });
+  if (shots.length === 0) return;
 
   const shotIds = shots.map(({ id }) => id);
   const shotRecords = await tx.select().from(referenceShots).where(buildIdCondition(referenceShots.id, shotIds));
-  for (const shotRecord of await copyPhotos(context, scope, shotRecords)) {
-    await tx.insert(referenceShots).values({
-      ...shotRecord,
-      // The snapshot has the caption and ignore regions as they were when the copy was requested.
-      ...shots.find(({ id }) => id === shotRecord.id),
-      ...scope,
-      id: randomUUID(),
-      roomId,
-      mediaKey: shotRecord.mediaKey,
-      deletedAt: null,
-    });
-  }
+  const shotCopies = shotRecords.map((shotRecord) => {
+    // The snapshot has these as they were when the copy was requested.
+    const { caption, ignoreRegions } = getOnlyRow(shots.filter(({ id }) => id === shotRecord.id));
+    return { ...shotRecord, ...scope, id: randomUUID(), roomId, caption, ignoreRegions, deletedAt: null };
+  });
+  await tx.insert(referenceShots).values(await copyPhotos(context, scope, shotCopies));
 }
 
 /** Returns the id of the new listing, or undefined if `name` is taken. */

@@ -1,5 +1,6 @@
 import { and, count, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
+import type { Transaction } from '../../db/database.ts';
 import { buildIdCondition, buildSearchCondition } from '../../db/query-helpers.ts';
 import { inspections, listings, referenceSnapshots } from '../../db/schema/index.ts';
 import type { RequestContext } from '../../dependencies.ts';
@@ -14,7 +15,7 @@ import {
   type ListingSummary,
   type TurnoverStatus,
 } from './schemas.ts';
-import { buildTurnoverQuery } from './turnover-status.ts';
+import { buildTurnoverStatus, flaggedRoomCount, isUndiscardedInspectionOfListing } from './turnover-status.ts';
 
 const sortKeySchema = z.tuple([listingNameSchema, idSchema]);
 
@@ -28,28 +29,16 @@ function buildCursorCondition(cursor: string): SQL {
   return sql`(${listings.name}, ${listings.id}) > (${name}, ${id})`;
 }
 
-async function buildMatchingTurnoverQuery({ tx, clock }: RequestContext, query: ListingSearch): Promise<SQL> {
-  const rows = await tx.selectDistinct({ timezone: listings.timezone }).from(listings);
-  const timezones = rows.map(({ timezone }) => timezone);
-  return buildTurnoverQuery(buildMatchCondition(query), timezones, clock.now());
-}
-
-export async function listListings(context: RequestContext, query: ListingQuery): Promise<Page<ListingSummary>> {
-  const { tx, clock } = context;
-  const conditions = [buildMatchCondition(query)];
-  if (query.cursor) conditions.push(buildCursorCondition(query.cursor));
-  if (query.turnoverStatus) {
-    const turnovers = await buildMatchingTurnoverQuery(context, query);
-    conditions.push(
-      sql`${listings.id} in (select "listingId" from (${turnovers}) as turnovers where "turnoverStatus" = ${query.turnoverStatus})`,
-    );
-  }
-
+async function loadSummaries(
+  tx: Transaction,
+  listingIds: string[],
+  turnoverStatus: SQL<TurnoverStatus | null>,
+): Promise<ListingSummary[]> {
   const { id, status, startedAt, submittedAt } = inspections;
   const last = tx
     .select({ id, status, startedAt, submittedAt })
     .from(inspections)
-    .where(and(eq(inspections.listingId, listings.id), isNull(inspections.discardedAt)))
+    .where(isUndiscardedInspectionOfListing)
     .orderBy(desc(inspections.localDate), desc(inspections.startedAt))
     .limit(1)
     .as('last_inspection');
@@ -60,51 +49,54 @@ export async function listListings(context: RequestContext, query: ListingQuery)
       timezone: listings.timezone,
       rooms: referenceSnapshots.rooms,
       lastInspection: { id: last.id, status: last.status, startedAt: last.startedAt, submittedAt: last.submittedAt },
+      turnoverStatus,
+      flaggedRoomCount,
     })
     .from(listings)
     .innerJoin(referenceSnapshots, eq(referenceSnapshots.id, listings.currentSnapshotId))
     .leftJoinLateral(last, sql`true`)
+    .where(buildIdCondition(listings.id, listingIds))
+    .orderBy(listings.name, listings.id);
+
+  return rows.map(({ rooms, ...listing }) => ({
+    ...listing,
+    coverPhoto: getCoverPhoto(rooms),
+    roomCount: rooms.length,
+    isReferenceSetComplete: isReferenceSetComplete(rooms),
+  }));
+}
+
+export async function listListings(context: RequestContext, query: ListingQuery): Promise<Page<ListingSummary>> {
+  const turnoverStatus = await buildTurnoverStatus(context);
+  const conditions = [buildMatchCondition(query)];
+  if (query.cursor) conditions.push(buildCursorCondition(query.cursor));
+  if (query.turnoverStatus) conditions.push(eq(turnoverStatus, query.turnoverStatus));
+
+  // The page is selected first so that the joins run for its rows only, not for every row that matches.
+  const rows = await context.tx
+    .select({ id: listings.id })
+    .from(listings)
     .where(and(...conditions))
     .orderBy(listings.name, listings.id)
     .limit(query.limit + 1);
+  const listingIds = rows.map(({ id }) => id);
 
-  const { rows: turnovers } = await tx.execute<{
-    listingId: string;
-    turnoverStatus: TurnoverStatus;
-    flaggedRoomCount: number;
-  }>(
-    buildTurnoverQuery(
-      buildIdCondition(
-        listings.id,
-        rows.map((row) => row.id),
-      ),
-      rows.map((row) => row.timezone),
-      clock.now(),
-    ),
-  );
-  const summaries = rows.map(({ rooms, ...listing }) => {
-    const turnover = turnovers.find(({ listingId }) => listingId === listing.id);
-    return {
-      ...listing,
-      coverPhoto: getCoverPhoto(rooms),
-      roomCount: rooms.length,
-      isReferenceSetComplete: isReferenceSetComplete(rooms),
-      turnoverStatus: turnover?.turnoverStatus ?? null,
-      flaggedRoomCount: turnover?.flaggedRoomCount ?? 0,
-    };
-  });
-  return createPage(summaries, query.limit, (listing) => [listing.name, listing.id]);
+  const summaries = await loadSummaries(context.tx, listingIds, turnoverStatus);
+  return createPage(summaries, query.limit, ({ name, id }) => [name, id]);
 }
 
 export async function countListings(context: RequestContext, query: ListingSearch): Promise<ListingCounts> {
-  const turnovers = await buildMatchingTurnoverQuery(context, query);
+  const turnoverStatus = await buildTurnoverStatus(context);
   const rows = await context.tx
-    .select({ turnoverStatus: sql<TurnoverStatus>`"turnoverStatus"`, listingCount: count() })
-    .from(sql`(${turnovers}) as turnovers`)
-    .groupBy(({ turnoverStatus }) => turnoverStatus);
+    .select({ status: turnoverStatus.as('turnover_status'), listingCount: count() })
+    .from(listings)
+    .where(buildMatchCondition(query))
+    .groupBy(({ status }) => status);
 
-  const all = await context.tx.$count(listings, buildMatchCondition(query));
-  const counts = { all, retake: 0, needs_review: 0, in_progress: 0, ready: 0 };
-  for (const { turnoverStatus, listingCount } of rows) counts[turnoverStatus] = listingCount;
+  const counts = { all: 0, retake: 0, needs_review: 0, in_progress: 0, ready: 0 };
+  for (const { status, listingCount } of rows) {
+    counts.all += listingCount;
+    if (status) counts[status] = listingCount;
+  }
   return counts;
 }

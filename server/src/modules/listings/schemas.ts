@@ -45,7 +45,7 @@ export const listingSummarySchema = z
     isReferenceSetComplete: z.boolean(),
     lastInspection: lastInspectionSchema.nullable(),
     turnoverStatus: turnoverStatusSchema.nullable(),
-    flaggedRoomCount: z.int().meta({ description: 'Of the inspection that decides turnoverStatus.' }),
+    flaggedRoomCount: z.int().meta({ description: "Flagged rooms that await a Manager's decision." }),
   })
   .meta({ id: 'ListingSummary' });
 export type ListingSummary = z.infer<typeof listingSummarySchema>;

@@ -61,7 +61,7 @@ describe('turnoverStatus', () => {
     expect(row.turnoverStatus).toBe(expected);
   });
 
-  it('comes with the flagged room count of the inspection that decides it', async () => {
+  it('comes with the flagged room count of submitted inspections only', async () => {
     const row = await getListingRow({
       inspections: [
         { status: 'submitted', flaggedRoomCount: 2 },

@@ -24,7 +24,7 @@ export async function storePhoto(
   return { mediaKey, width, height };
 }
 
-/** Returns `photos`, each with the mediaKey of an independent copy that belongs to the given listing. */
+/** Returns `photos`, which must not be empty, each with the mediaKey of an independent copy in the given listing. */
 export async function copyPhotos<Photo extends StoredPhoto>(
   { tx, mediaStore }: TransactionContext,
   { orgId, listingId }: ListingScope,
@@ -37,8 +37,6 @@ export async function copyPhotos<Photo extends StoredPhoto>(
       return { ...photo, mediaKey };
     }),
   );
-  for (const { mediaKey } of copies) {
-    await tx.insert(mediaObjects).values({ key: mediaKey, orgId, listingId });
-  }
+  await tx.insert(mediaObjects).values(copies.map(({ mediaKey }) => ({ key: mediaKey, orgId, listingId })));
   return copies;
 }
