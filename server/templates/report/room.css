@@ -85,11 +85,11 @@
   text-align: center;
 }
 
-/* Centred on the box's corner, but kept inside the photo and below its label. */
+/* Outside the box's corner so that it hides no small box, but inside the photo and below its label. */
 .photo .marker {
   position: absolute;
-  top: max(30px, var(--y) * 100% - 10px);
-  left: max(4px, var(--x) * 100% - 10px);
+  top: max(30px, var(--y) * 100% - 16px);
+  left: max(4px, var(--x) * 100% - 16px);
   outline: 1.5px solid #fff;
 }
 
@@ -135,11 +135,17 @@
   }
 }
 
+/* Floats and inline boxes, because the rows of a nested grid overlap the next room after a page break. */
 @media print, (min-width: 700px) {
   .room {
-    display: grid;
-    grid-template: 'heading shots' auto 'notes shots' 1fr / 26% minmax(0, 1fr);
-    column-gap: 16px;
+    display: flow-root;
+  }
+
+  .room-heading,
+  .notes {
+    float: left;
+    clear: left;
+    width: 26%;
   }
 
   .room-heading {
@@ -150,11 +156,27 @@
   }
 
   .shots {
-    grid-area: shots;
-    grid-template-columns: repeat(3, minmax(0, 1fr));
+    display: block;
+    float: right;
+    width: 73%;
+    margin-bottom: -16px;
+    font-size: 0;
+    orphans: 1;
+    widows: 1;
+  }
+
+  .shot {
+    display: inline-grid;
+    width: calc(33.3% - 8px);
+    margin: 0 0 16px 8px;
+    vertical-align: top;
+  }
+
+  .compared {
+    width: calc(66.6% - 8px);
   }
 
   .compared:only-child {
-    grid-column: span 3;
+    width: calc(100% - 8px);
   }
 }
