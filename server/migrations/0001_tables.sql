@@ -426,6 +426,7 @@ CREATE INDEX "inspections_history_index" ON "inspections" USING btree ("org_id",
 CREATE INDEX "inspections_status_index" ON "inspections" USING btree ("org_id","status","local_date","started_at","id");--> statement-breakpoint
 CREATE INDEX "inspections_listing_index" ON "inspections" USING btree ("listing_id","local_date","started_at","id");--> statement-breakpoint
 CREATE INDEX "inspections_reporter_index" ON "inspections" USING btree ("reporter_id","local_date","started_at","id");--> statement-breakpoint
+CREATE INDEX "inspections_unfinished_index" ON "inspections" USING btree ("org_id","status","listing_id") WHERE status <> 'approved' and discarded_at is null;--> statement-breakpoint
 CREATE INDEX "inspections_review_queue_index" ON "inspections" USING btree ("org_id","submitted_at","id") WHERE status in ('submitted', 'needs_retake');--> statement-breakpoint
 CREATE UNIQUE INDEX "retake_requests_open_key" ON "retake_requests" USING btree ("room_check_id") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "retake_requests_inspection_index" ON "retake_requests" USING btree ("inspection_id");--> statement-breakpoint

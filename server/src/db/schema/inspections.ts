@@ -76,6 +76,9 @@ export const inspections = pgTable(
     index('inspections_status_index').on(table.orgId, table.status, table.localDate, table.startedAt, table.id),
     index('inspections_listing_index').on(table.listingId, table.localDate, table.startedAt, table.id),
     index('inspections_reporter_index').on(table.reporterId, table.localDate, table.startedAt, table.id),
+    index('inspections_unfinished_index')
+      .on(table.orgId, table.status, table.listingId)
+      .where(sql`status <> 'approved' and discarded_at is null`),
     index('inspections_review_queue_index')
       .on(table.orgId, table.submittedAt, table.id)
       .where(sql`status in ('submitted', 'needs_retake')`),
