@@ -12,7 +12,7 @@ export async function clickButton({ page }: ScenarioContext, name: string | RegE
   await page.getByRole('button', { name, exact: true }).click();
 }
 
-export async function enableAirplaneMode({ page, waitForIdle }: ScenarioContext): Promise<void> {
+async function enableAirplaneMode({ page, waitForIdle }: ScenarioContext): Promise<void> {
   await waitForIdle();
   await page.getByRole('switch', { name: 'Airplane mode' }).click();
 }

@@ -1,6 +1,5 @@
 import {
   clickButton,
-  enableAirplaneMode,
   openSeedRun,
   startOfflineInspection,
   submitOfflineInspection,
@@ -10,8 +9,7 @@ import type { Scenario, ScenarioContext } from '../scenario';
 
 async function fillProblemReport(context: ScenarioContext): Promise<void> {
   const { page, t } = context;
-  await openSeedRun(context, ['passed', 'pending', 'pending', 'pending', 'pending']);
-  await enableAirplaneMode(context);
+  await startOfflineInspection(context);
   await clickButton(context, t('inspections.problem.add'));
   await clickButton(context, t('inspections.problem.kinds.damage'));
   await page.getByLabel(t('inspections.problem.details')).fill(t('inspections.problem.examples.damage'));

@@ -1,16 +1,15 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import CameraOff from 'lucide-react-native/icons/camera-off';
-import Flashlight from 'lucide-react-native/icons/flashlight';
-import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DarkTheme, EmptyState, IconButton, Screen, useAnnouncement } from '@/design';
+import { DarkTheme, EmptyState, Screen, useAnnouncement } from '@/design';
 import { useServices } from '@/services';
 
 import { CameraHeader, type CameraHeaderProps } from './camera-header';
 import { PermissionPrompt } from './permission-prompt';
+import { TorchButton } from './torch-button';
 import { useCameraPermission } from './use-camera-permission';
 import { Viewfinder, type ShotProps } from './viewfinder';
 
@@ -37,15 +36,6 @@ export function Camera({ title, subtitle, segments, onClose, ...shot }: CameraHe
     }
   }
 
-  const torchButton = (
-    <IconButton
-      variant={isTorchOn ? 'filled' : 'plain'}
-      icon={isTorchOn ? Flashlight : FlashlightOff}
-      label={t(isTorchOn ? 'camera.turnTorchOff' : 'camera.turnTorchOn')}
-      onPress={() => setIsTorchOn(!isTorchOn)}
-    />
-  );
-
   return (
     <DarkTheme>
       {isFocused && <StatusBar style="light" />}
@@ -55,7 +45,7 @@ export function Camera({ title, subtitle, segments, onClose, ...shot }: CameraHe
           subtitle={subtitle}
           segments={segments}
           onClose={onClose}
-          action={isActive && torchButton}
+          action={isActive && <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}
         />
         {isActive && <Viewfinder {...shot} isTorchOn={isTorchOn} onError={(error) => void handleError(error)} />}
         {isGranted && hasFailed && (

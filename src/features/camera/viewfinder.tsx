@@ -1,8 +1,5 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import HardDrive from 'lucide-react-native/icons/hard-drive';
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -13,6 +10,7 @@ import { useServices } from '@/services';
 import type { LocalPhoto } from '@/services/photo-processor';
 
 import { CameraControls } from './camera-controls';
+import { CaptureErrorBanner } from './capture-error-banner';
 import { OpacitySlider } from './opacity-slider';
 import { ReferenceOverlay } from './reference-overlay';
 import { ReferenceThumbnail } from './reference-thumbnail';
@@ -22,7 +20,6 @@ import { useShutter } from './use-shutter';
 import { getViewfinderLayout, isLandscape, type Size } from './viewfinder-layout';
 
 const DEFAULT_OVERLAY_OPACITY = 0.35;
-const ERROR_ICONS = { tooDark: Lightbulb, storageFull: HardDrive, captureFailed: TriangleAlert };
 
 export interface ShotProps extends ShotCaptionProps {
   /** Drawn over the preview. Absent in reference mode. */
@@ -95,9 +92,7 @@ export function Viewfinder(props: ViewfinderProps): ReactElement {
             )}
           </View>
           <View style={[styles.edge, styles.bottom]}>
-            {captureError && (
-              <Callout tone="critical" icon={ERROR_ICONS[captureError]} message={t(`camera.errors.${captureError}`)} />
-            )}
+            {captureError && <CaptureErrorBanner error={captureError} />}
             {overlay && <OpacitySlider value={opacity} onChange={setOpacity} />}
           </View>
         </View>

@@ -1,10 +1,9 @@
 import type { TFunction } from 'i18next';
 
-import { countPhotos, isFailed, type QueueEntry } from '@/lib/upload-queue';
+import { countPhotos, hasUserWork, isFailed, type QueueEntry } from '@/lib/upload-queue';
 
-/** A start or a discard holds none of the user's work, so it is shown only when it needs their attention. */
 export function isVisibleEntry(entry: QueueEntry): boolean {
-  return isFailed(entry) || (entry.type !== 'startInspection' && entry.type !== 'discardInspection');
+  return isFailed(entry) || hasUserWork(entry);
 }
 
 export function getQueueHeadline(t: TFunction, entries: QueueEntry[]): string {

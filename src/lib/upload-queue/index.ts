@@ -1,13 +1,12 @@
 export { registerBackgroundUpload } from './active-queue';
 export { enqueueOperation } from './entries';
 export { getDependentEntries, removeEntry, replacePhoto, retryEntries } from './failed-entries';
-export { useQueuedReferenceShots, useUnsentPhotoCount, type QueuedReferenceShot } from './hooks/entry-hooks';
+export { useHasUnsentWork, useQueuedReferenceShots, useUnsentPhotoCount } from './hooks/entry-hooks';
 export {
   useInspectionRecords,
   useIsWaitingToUpload,
   useLocalInspections,
   useStoreInspection,
-  type LocalInspection,
 } from './hooks/inspection-hooks';
 export {
   useOfflineSave,
@@ -21,4 +20,4 @@ export { UploadQueueProvider, useQueueState, useUploadQueue } from './hooks/uplo
 export type { InspectionRecord, NamedEntity, ProblemKind, QueueEntry, SnapshotListing, StoredListing } from './records';
 export { startInspection } from './snapshots/stored-inspections';
 export { getLocalUri } from './storage/file-paths';
-export { countPhotos, getWaitReason, isFailed, type UploadState } from './upload-state';
+export { countPhotos, getWaitReason, hasUserWork, isFailed, type UploadState } from './upload-state';

@@ -10,6 +10,11 @@ export function isFailed(entry: QueueEntry): boolean {
   return entry.refusalCount >= MAX_REFUSAL_COUNT;
 }
 
+/** A start or a discard holds nothing that the user would miss. */
+export function hasUserWork({ type }: QueueEntry): boolean {
+  return type !== 'startInspection' && type !== 'discardInspection';
+}
+
 export function countPhotos(entries: QueueEntry[]): number {
   return entries.filter((entry) => entry.photoSize !== null).length;
 }

@@ -1,4 +1,4 @@
-import { ApiError, type ApiRequest } from '@/lib/api';
+import { ApiError, type ApiRequest, type ProblemCode } from '@/lib/api';
 import type { Transport, TransportRequest } from '@/lib/api/api-client';
 import { createNetworkError, createProblemError } from '@dev/fakes/fake-api-client';
 
@@ -37,7 +37,7 @@ export function createUnreliableServer(faults: Fault[], shotCount: number): Unre
   const refusalCodes: string[] = [];
   let tokenNumber = 0;
 
-  function refuseRequest(status: number, code: string): never {
+  function refuseRequest(status: number, code: ProblemCode): never {
     refusalCodes.push(code);
     throw createProblemError(status, code);
   }
@@ -75,7 +75,7 @@ export function createUnreliableServer(faults: Fault[], shotCount: number): Unre
         await handleRequest(request).catch(() => undefined);
         throw createNetworkError();
       case 'server_error':
-        throw createProblemError(503, 'unavailable');
+        throw createProblemError(500, 'internal_error');
       case 'captive_portal':
         throw new ApiError('foreign_response');
       case 'hang':

@@ -59,6 +59,11 @@ export function RunInProgress({ run }: { run: InspectionRun }): ReactElement {
             ))}
           </Card>
         )}
+        {!room && !isReadOnly && (
+          <Text variant="detail" color="muted" align="center">
+            {t('inspections.run.openRoomHint')}
+          </Text>
+        )}
       </ScreenScrollView>
       {!isReadOnly && <RunActions run={run} room={room} />}
     </>

@@ -3,10 +3,10 @@ import { useState } from 'react';
 
 import type { QueueEntry } from '../records';
 import { getLocalUri } from '../storage/file-paths';
-import { countPhotos, isFailed } from '../upload-state';
+import { countPhotos, hasUserWork, isFailed } from '../upload-state';
 import { useQueueState, useUploadQueue } from './upload-queue-provider';
 
-export interface QueuedReferenceShot {
+interface QueuedReferenceShot {
   id: string;
   caption: string;
   uri: string;
@@ -18,6 +18,11 @@ export interface QueuedReferenceShot {
 
 export function useUnsentPhotoCount(): number {
   return useQueueState((state) => countPhotos(state.entries));
+}
+
+/** Also true for a queued note or submission, which has no photo. */
+export function useHasUnsentWork(): boolean {
+  return useQueueState((state) => state.entries.some(hasUserWork));
 }
 
 /** An uploaded entry stays until the listing has been fetched again, so that its shot never disappears from a screen. */

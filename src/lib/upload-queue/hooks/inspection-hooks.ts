@@ -6,7 +6,7 @@ import { storeInspection } from '../snapshots/stored-inspections';
 import { useQueueState } from './upload-queue-provider';
 import { useStoreEffect } from './use-store-effect';
 
-export interface LocalInspection extends Pick<InspectionRecord, 'id' | 'listing' | 'startedAt'> {
+interface LocalInspection extends Pick<InspectionRecord, 'id' | 'listing' | 'startedAt'> {
   status: 'in_progress' | 'waiting_to_upload';
   capturedCount: number;
   shotCount: number;

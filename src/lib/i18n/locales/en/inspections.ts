@@ -12,6 +12,7 @@ export const inspections = {
   },
   run: {
     readyToSubmit: 'Ready to submit',
+    openRoomHint: 'Tap a room to retake a photo or add a note.',
     photoProgress_one: '{{captured}} of {{count}} photo',
     photoProgress_other: '{{captured}} of {{count}} photos',
     photos_one: '{{count}} photo',

@@ -17,7 +17,7 @@ export const uploads = {
   seeReason: 'See why and fix it.',
   status: {
     uploading: 'Uploading now. You can keep working.',
-    failed: 'Nothing is lost. Choose what to do below.',
+    failed: 'Nothing is lost. Choose what to do.',
     offline: "You're offline. Everything is saved on this phone and uploads when you reconnect.",
     connection: "Can't reach the server. Everything is saved on this phone, and Roomtrue keeps trying.",
     captive_portal: 'This Wi-Fi may need you to sign in. Open your browser, or switch to mobile data.',

@@ -14,6 +14,7 @@ export const inspections: Translation<'inspections'> = {
   },
   run: {
     readyToSubmit: 'Lista para enviar',
+    openRoomHint: 'Toca una habitación para repetir una foto o añadir una nota.',
     photoProgress_one: '{{captured}} de {{count}} foto',
     photoProgress_other: '{{captured}} de {{count}} fotos',
     photos_one: '{{count}} foto',
