@@ -1,12 +1,12 @@
 import { Piscina } from 'piscina';
-import type { ComparisonInput, ComparisonResult, ImageComparer } from './types.ts';
+import type { ImageComparer } from './types.ts';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
-const THREAD_ENTRY = import.meta.filename.endsWith('.ts') ? './source-thread.js' : './index.js';
+const THREAD_ENTRY = import.meta.filename.endsWith('.ts') ? './source-thread.js' : './thread.js';
 
 interface ComparisonPoolOptions {
   threadCount: number;
-  /** Covers the wait for a free thread as well as the comparison. */
+  /** Covers the wait for a free thread and the comparison, but not the start of the pool. */
   timeoutMs?: number;
 }
 
@@ -15,14 +15,18 @@ export function createComparisonPool({
   threadCount,
   timeoutMs = DEFAULT_TIMEOUT_MS,
 }: ComparisonPoolOptions): ImageComparer & { close(): Promise<void> } {
-  const pool = new Piscina<ComparisonInput, ComparisonResult>({
+  const pool = new Piscina({
     filename: new URL(THREAD_ENTRY, import.meta.url).href,
-    name: 'compareImages',
     minThreads: threadCount,
     maxThreads: threadCount,
   });
+  const warmUp = Promise.all(Array.from({ length: threadCount }, () => pool.run(null, { name: 'warmUpThread' })));
+
   return {
-    compareImages: (input) => pool.run(input, { signal: AbortSignal.timeout(timeoutMs) }),
+    async compareImages(input) {
+      await warmUp;
+      return pool.run(input, { name: 'compareImages', signal: AbortSignal.timeout(timeoutMs) });
+    },
     close: () => pool.close(),
   };
 }

@@ -3,4 +3,4 @@ import { register } from 'tsx/esm/api';
 
 register();
 
-export const { compareImages } = await import('./index.ts');
+export const { compareImages, warmUpThread } = await import('./thread.ts');

@@ -68,7 +68,7 @@ function detectLevelKeypoints(scope: MatScope, level: Mat): Keypoints {
 
   const keypoints = scope.add(new cv.KeyPointVector());
   for (let index = 0; index < corners.rows; index++) {
-    const [x, y] = corners.floatPtr(index);
+    const [x, y] = corners.floatPtr(index, 0);
     // Both photos are upright, and descriptors with a fixed angle are more distinctive than rotated ones.
     keypoints.push_back({ pt: { x, y }, size: PATCH_SIZE, angle: 0, response: 0, octave: 0, class_id: -1 });
   }
