@@ -17,6 +17,8 @@ interface ScreenListProps<Item> {
   /** Consecutive items with the same title form a section. */
   getSectionTitle?: (item: Item) => string;
   header?: ReactNode;
+  /** Rendered after the last item. */
+  footer?: ReactNode;
   empty?: ReactNode;
   onRefresh?: RefreshHandler;
   onEndReached?: () => void;
@@ -30,6 +32,7 @@ export function ScreenList<Item>({
   variant = 'rows',
   getSectionTitle,
   header,
+  footer,
   empty,
   onRefresh,
   onEndReached,
@@ -67,7 +70,7 @@ export function ScreenList<Item>({
       onEndReached={() => onEndReached?.()}
       ListHeaderComponent={header ? <Stack style={styles.spaced}>{header}</Stack> : null}
       ListEmptyComponent={<View style={styles.empty}>{empty}</View>}
-      ListFooterComponent={isLoadingMore ? <Spinner /> : null}
+      ListFooterComponent={isLoadingMore ? <Spinner /> : <>{footer}</>}
     />
   );
 }

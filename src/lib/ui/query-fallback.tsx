@@ -18,6 +18,6 @@ interface QueryFallbackProps {
 export function QueryFallback({ query, skeleton = <ListSkeleton /> }: QueryFallbackProps): ReactNode {
   if (!query.error) return skeleton;
   if (isAccessError(query.error)) return <NoAccessState />;
-  if (isConnectionError(query.error)) return <OfflineState onRetry={query.refetch} />;
-  return <ErrorState onRetry={query.refetch} />;
+  if (isConnectionError(query.error)) return <OfflineState onRetry={() => void query.refetch()} />;
+  return <ErrorState onRetry={() => void query.refetch()} />;
 }

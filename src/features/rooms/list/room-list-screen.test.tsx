@@ -6,6 +6,9 @@ import { createListing, createRoom } from '@tests/support/fixtures/listings';
 import { getPathname, renderApp } from '@tests/support/render-app';
 import { pressButton } from '@tests/support/press-button';
 
+// react-native-draggable-flatlist uses InteractionManager, whose deprecation React Native logs through warnOnce.
+jest.mock('react-native/Libraries/Utilities/warnOnce');
+
 const ROOMS = ['a', 'b', 'c'].map((id) => createRoom({ id, name: `Room ${id}` }));
 
 async function renderRoomList(api: Partial<ApiClient> = {}) {

@@ -25,8 +25,7 @@ export const listings = {
     needs_review_other: '{{count}} listings need review',
     retake_one: '{{count}} listing needs a retake',
     retake_other: '{{count}} listings need a retake',
-    in_started: 'Started {{day}}, {{time}}',
-    progress_one: '{{count}} listing is in progress',
+    in_progress_one: '{{count}} listing is in progress',
     in_progress_other: '{{count}} listings are in progress',
     ready_one: '{{count}} listing is ready',
     ready_other: '{{count}} listings are ready',
@@ -37,6 +36,7 @@ export const listings = {
   },
   resume: {
     title: 'Resume {{name}}',
+    started: 'Started {{day}}, {{time}}',
     progress_one: '{{captured}} of {{count}} photo',
     progress_other: '{{captured}} of {{count}} photos',
   },

@@ -27,8 +27,7 @@ export const listings: Translation<'listings'> = {
     needs_review_other: '{{count}} unidades por revisar',
     retake_one: '{{count}} unidad por repetir',
     retake_other: '{{count}} unidades por repetir',
-    in_started: 'Iniciada {{day}}, {{time}}',
-    progress_one: '{{count}} unidad en curso',
+    in_progress_one: '{{count}} unidad en curso',
     in_progress_other: '{{count}} unidades en curso',
     ready_one: '{{count}} unidad lista',
     ready_other: '{{count}} unidades listas',
@@ -39,6 +38,7 @@ export const listings: Translation<'listings'> = {
   },
   resume: {
     title: 'Continuar {{name}}',
+    started: 'Iniciada {{day}}, {{time}}',
     progress_one: '{{captured}} de {{count}} foto',
     progress_other: '{{captured}} de {{count}} fotos',
   },
