@@ -1,10 +1,9 @@
-import { fireEventAsync, screen, userEvent, within } from '@testing-library/react-native';
+import { fireEventAsync, screen, within } from '@testing-library/react-native';
 import { pressButton } from './press-button';
+import { submitForm } from './submit-form';
 
 export async function submitCredentials({ email, password }: { email: string; password: string }): Promise<void> {
-  await fireEventAsync.changeText(await screen.findByLabelText('Email'), email);
-  await fireEventAsync.changeText(screen.getByLabelText('Password'), password);
-  await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await submitForm({ Email: email, Password: password }, 'Sign in');
 }
 
 export async function selectTab(name: string | RegExp): Promise<void> {
@@ -13,7 +12,7 @@ export async function selectTab(name: string | RegExp): Promise<void> {
 
 /** Presses the dialog's button, which has the same name as the Settings row that opened the dialog. */
 export async function confirmSignOut(): Promise<void> {
-  const dialog = await screen.findByTestId('confirm-dialog');
+  const dialog = await screen.findByLabelText(/^Sign out\?$|uploaded yet$/);
   await fireEventAsync.press(within(dialog).getByRole('button', { name: 'Sign out' }));
   await screen.findByLabelText('Password');
 }

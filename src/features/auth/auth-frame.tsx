@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ActionBar, Card, Screen, ScreenScrollView, spacing, Stack, Text, useLayout } from '@/design';
+import { useIsKeyboardVisible } from './use-is-keyboard-visible';
 
 const MIN_SPACIOUS_HEIGHT = 700;
 
@@ -24,7 +25,9 @@ export function AuthFrame({
   children,
 }: AuthFrameProps): ReactElement {
   const { isTablet } = useLayout();
-  const isSpacious = useWindowDimensions().height >= MIN_SPACIOUS_HEIGHT;
+  // The icon and the secondary texts give way to the keyboard, so that every field stays above it.
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isSpacious = useWindowDimensions().height >= MIN_SPACIOUS_HEIGHT && !isKeyboardVisible;
   const header = onBack ? 'back' : 'none';
 
   const content = (
@@ -34,7 +37,7 @@ export function AuthFrame({
         <Text role="heading" variant={isSpacious ? 'display' : 'title'}>
           {title}
         </Text>
-        <Text color="muted">{subtitle}</Text>
+        {!isKeyboardVisible && <Text color="muted">{subtitle}</Text>}
       </Stack>
       <Stack gap="xl">{children}</Stack>
     </>
@@ -65,7 +68,7 @@ export function AuthFrame({
           {content}
         </Stack>
       </ScreenScrollView>
-      <ActionBar note={note}>{submitButton}</ActionBar>
+      <ActionBar note={isKeyboardVisible ? undefined : note}>{submitButton}</ActionBar>
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createNetworkError, createProblemError } from '@dev/fakes/fake-api-client';
 import { createSessionResponse } from '@tests/support/fixtures/accounts';
+import { pressButton } from '@tests/support/press-button';
 import { getPathname, renderApp } from '@tests/support/render-app';
 import { submitCredentials } from '@tests/support/session-actions';
 
@@ -21,7 +22,7 @@ it('opens Listings after a successful sign-in', async () => {
 });
 
 it('removes the space that a keyboard suggestion adds after the email', async () => {
-  const { services } = await renderApp({ user: null });
+  const { services } = await renderApp({ user: null, api: { signIn: async () => createSessionResponse() } });
 
   await submitCredentials({ ...credentials, email: 'dana@example.com ' });
 
@@ -53,7 +54,7 @@ it('signs in on retry after the server was unreachable', async () => {
   await submitCredentials(credentials);
   await screen.findByText("Can't reach the server");
 
-  await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   await waitFor(() => expect(getPathname()).toBe('/'));
 });
@@ -73,7 +74,7 @@ it('carries the typed email to the password reset', async () => {
   await renderApp({ user: null });
   fireEvent.changeText(await screen.findByLabelText('Email'), 'dana+hotel@example.com');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Forgot password?' }));
+  await pressButton('Forgot password?');
 
   await screen.findByText('Reset your password');
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('dana+hotel@example.com');

@@ -4,7 +4,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Card, IconTile, ListRow, Row, Screen, ScreenScrollView, Text } from '@/design';
+import { Badge, Card, IconTile, ListRow, Screen, ScreenScrollView, Text } from '@/design';
 import { describeScope } from '@/features/team/describe-scope';
 import { ProfileCard } from '@/features/team/profile-card';
 import { useCurrentUser } from '@/lib/session';
@@ -22,12 +22,15 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen header="tab" title={t('settings.title')}>
       <ScreenScrollView>
-        <ProfileCard user={user}>
-          <Row wrap>
-            <Badge label={t(`common.roles.${user.role}`)} tone="brand" />
-            <Badge label={describeScope(t, user)} tone="neutral" />
-          </Row>
-        </ProfileCard>
+        <ProfileCard
+          user={user}
+          badges={
+            <>
+              <Badge label={t(`common.roles.${user.role}`)} tone="brand" />
+              <Badge label={describeScope(t, user)} tone="neutral" />
+            </>
+          }
+        />
         <Card variant="rows">
           <ListRow
             leading={<IconTile icon={CloudUpload} tone={unsentPhotoCount > 0 ? 'info' : 'neutral'} />}
@@ -50,7 +53,7 @@ export function SettingsScreen(): ReactElement {
           <DeletionRow />
         </Card>
         <Text variant="caption" color="muted" align="center">
-          {t('settings.version', { version: Constants.expoConfig?.version })}
+          {t('settings.version', { version: Constants.expoConfig?.version ?? '' })}
         </Text>
       </ScreenScrollView>
     </Screen>

@@ -3,23 +3,23 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirmAction, IconTile, ListRow, Spinner } from '@/design';
 import { signOut } from '@/lib/session';
-import { useUnsentPhotoCount } from '@/lib/upload-queue';
+import { useHasUnsentWork, useUnsentPhotoCount } from '@/lib/upload-queue';
 import { useServices } from '@/services';
 
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const unsentPhotoCount = useUnsentPhotoCount();
+  const hasUnsentWork = useHasUnsentWork();
   const [isSigningOut, setIsSigningOut] = useState(false);
 
   async function confirmSignOut(): Promise<void> {
-    const question =
-      unsentPhotoCount > 0
-        ? {
-            title: t('settings.signOut.unsentTitle', { count: unsentPhotoCount }),
-            message: t('settings.signOut.unsentMessage'),
-          }
-        : { title: t('settings.signOut.title'), message: t('settings.signOut.message') };
+    const question = hasUnsentWork
+      ? {
+          title: t('settings.signOut.unsentTitle', { count: unsentPhotoCount }),
+          message: t('settings.signOut.unsentMessage'),
+        }
+      : { title: t('settings.signOut.title'), message: t('settings.signOut.message') };
 
     if (await confirmAction({ ...question, confirmLabel: t('settings.signOut.action') })) {
       setIsSigningOut(true);
@@ -34,7 +34,7 @@ export function SignOutRow(): ReactElement {
       trailing={isSigningOut && <Spinner />}
       hasChevron={false}
       disabled={isSigningOut}
-      onPress={confirmSignOut}
+      onPress={() => void confirmSignOut()}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, SelectField, Stack, Text, ToggleRow } from '@/design';
+import { Badge, Card, SelectField, Stack, Text, ToggleRow } from '@/design';
 import type { Schemas } from '@/lib/api';
 import { useIsReadOnly } from '@/lib/subscription';
 import { ProfileCard } from './profile-card';
@@ -16,7 +16,7 @@ export function AccessFields({ user, draft }: { user: Schemas['User']; draft: Ac
 
   return (
     <>
-      <ProfileCard user={user}>
+      <ProfileCard user={user} badges={!user.active && <Badge label={t('team.deactivated')} tone="neutral" />}>
         <Stack gap="sm">
           <SelectField
             label={t('team.access.role')}

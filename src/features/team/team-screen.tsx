@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow, Screen, ScreenList, SearchField } from '@/design';
+import { Chip, ChipRow, Screen, ScreenList, SearchField, Text } from '@/design';
 import { useApiPages } from '@/lib/api';
 import { QueryFallback } from '@/lib/ui/query-fallback';
 import { useDebouncedValue } from '@/lib/ui/use-debounced-value';
@@ -38,6 +38,13 @@ export function TeamScreen(): ReactElement {
         keyExtractor={(user) => user.id}
         renderItem={({ item }) => <UserRow user={item} />}
         empty={users.isSuccess ? <NoUsersFound /> : <QueryFallback query={users} />}
+        footer={
+          users.items.length > 0 && (
+            <Text variant="caption" color="muted" align="center">
+              {t('team.consoleNote')}
+            </Text>
+          )
+        }
         onRefresh={users.refetch}
         onEndReached={users.loadMore}
         isLoadingMore={users.isFetchingNextPage}

@@ -27,7 +27,9 @@ async function applyPreference(preference: LanguagePreference, deviceTags: strin
   const locale = deviceTags.find((tag) => findLanguage(tag) === language) ?? language;
 
   useLanguageStore.setState({ preference, language });
-  await i18n.changeLanguage(locale);
+  if (locale !== i18n.language) {
+    await i18n.changeLanguage(locale);
+  }
 }
 
 export async function restoreLanguage({ deviceLocale, keyValueStorage }: LanguageServices): Promise<void> {

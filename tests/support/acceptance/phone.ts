@@ -1,6 +1,7 @@
 import { cleanupAsync } from '@testing-library/react-native';
 import { createApiClient, type ApiClient, type Transport } from '@/lib/api/api-client';
 import { createHttpTransport } from '@/lib/api/http-transport';
+import { i18n } from '@/lib/i18n';
 import { createAuthenticatedClient, useSessionStore } from '@/lib/session';
 import { createSession, writeSession } from '@/lib/session/session-storage';
 import { createApiSubscriptionStatus } from '@/lib/subscription';
@@ -34,6 +35,7 @@ export async function createUserClient({ email, password }: Credentials): Promis
 export async function relaunchApp(phone: FakeDeviceServices, url?: string): Promise<void> {
   await cleanupAsync();
   useSessionStore.setState(useSessionStore.getInitialState());
+  await i18n.changeLanguage('en');
   await renderRoutes(phone, url);
 }
 

@@ -24,7 +24,7 @@ export const auth = {
   },
   forgotPassword: {
     title: 'Reset your password',
-    subtitle: "Enter your work email and we'll send you a code.",
+    subtitle: "We'll send a code to your work email.",
     submit: 'Send code',
     noMailbox: 'No access to your email? Ask your administrator for a temporary password.',
   },

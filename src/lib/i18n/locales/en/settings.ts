@@ -27,6 +27,7 @@ export const settings = {
     action: 'Sign out',
     title: 'Sign out?',
     message: "You'll need a connection and your password to sign in again.",
+    unsentTitle_zero: "Some work isn't uploaded yet",
     unsentTitle_one: "{{count}} photo isn't uploaded yet",
     unsentTitle_other: "{{count}} photos aren't uploaded yet",
     unsentMessage:
@@ -38,11 +39,11 @@ export const settings = {
     effects: {
       notice: {
         title: 'Your administrator is told',
-        detail: 'You can keep working until the deletion is done.',
+        detail: 'You can keep working until then.',
       },
       account: {
         title: 'Removed within 30 days',
-        detail: "Your name, email and account. This can't be undone.",
+        detail: 'Your name, email and account, for good.',
       },
       photos: {
         title: 'Room photos stay',

@@ -6,7 +6,7 @@ export const team = {
     manager: 'Managers',
     reporter: 'Reporters',
   },
-  consoleNote: 'Your administrator creates new accounts in the console.',
+  consoleNote: 'Your administrator adds people in the console.',
   you: '(you)',
   deactivated: 'Deactivated',
   scope: {

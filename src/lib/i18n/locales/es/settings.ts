@@ -29,6 +29,7 @@ export const settings: Translation<'settings'> = {
     action: 'Cerrar sesión',
     title: '¿Cerrar sesión?',
     message: 'Necesitarás conexión y tu contraseña para volver a entrar.',
+    unsentTitle_zero: 'Falta subir parte de tu trabajo',
     unsentTitle_one: 'Falta subir {{count}} foto',
     unsentTitle_other: 'Faltan por subir {{count}} fotos',
     unsentMessage:

@@ -8,7 +8,7 @@ export const team: Translation<'team'> = {
     manager: 'Gerentes',
     reporter: 'Inspectores',
   },
-  consoleNote: 'Tu administrador crea las cuentas nuevas en la consola.',
+  consoleNote: 'Tu administrador añade personas en la consola.',
   you: '(tú)',
   deactivated: 'Cuenta desactivada',
   scope: {
