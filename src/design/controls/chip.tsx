@@ -57,7 +57,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: 14,
     borderWidth: 1,
     borderRadius: radius.pill,
-    borderColor: colors.outline,
+    borderColor: colors.fieldBorder,
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.inverted, backgroundColor: colors.inverted },

@@ -1,0 +1,29 @@
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+
+import { launchApp } from '@tests/support/acceptance/phone';
+import { runServerCommand } from '@tests/support/acceptance/server';
+import { pressButton } from '@tests/support/press-button';
+
+// react-native-draggable-flatlist uses InteractionManager, whose deprecation React Native logs through warnOnce.
+jest.mock('react-native/Libraries/Utilities/warnOnce');
+
+it('sets up a listing whose reference shot is captured in airplane mode', async () => {
+  const { manager } = await runServerCommand('createOrganization');
+  const phone = await launchApp({ user: manager, url: '/listings/new' });
+  await fireEventAsync.changeText(await screen.findByLabelText('Name'), 'Basement Studio');
+  await pressButton('Create listing');
+  await pressButton('Add rooms');
+  await pressButton('Create room');
+  await pressButton('Add reference photo');
+
+  await act(async () => phone.network.setOnline(false));
+  await pressButton('Bed from doorway');
+  await pressButton('Open camera');
+  await pressButton('Take photo');
+  await screen.findByText('Waiting to upload');
+  await act(async () => phone.network.setOnline(true));
+  await screen.findByLabelText('Actions for Bed from doorway');
+  await pressButton('Back');
+
+  await waitFor(() => expect(screen.getByRole('button', { name: /Bedroom/ })).toHaveTextContent(/Complete/));
+});
