@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+// Zod otherwise compiles its parsers with `new Function`, which the Content-Security-Policy forbids.
+z.config({ jitless: true });
+
+const MAX_NAME_LENGTH = 80;
+const MAX_EMAIL_LENGTH = 254;
+const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 128;
+const RESET_CODE_LENGTH = 8;
+
+export const NEW_PASSWORD_HINT = `At least ${MIN_PASSWORD_LENGTH} characters`;
+
+export const nameSchema = z
+  .string()
+  .trim()
+  .min(1, 'Enter a name.')
+  .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`);
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(MAX_EMAIL_LENGTH, `Use at most ${MAX_EMAIL_LENGTH} characters.`)
+  .pipe(z.email('Enter an email, like name@company.com.'));
+
+export const passwordSchema = z.string().min(1, 'Enter your password.');
+
+export const newPasswordSchema = z
+  .string()
+  .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`)
+  .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`);
+
+export const resetCodeSchema = z
+  .string()
+  .trim()
+  .length(RESET_CODE_LENGTH, `Enter the ${RESET_CODE_LENGTH} digits from the email.`);
