@@ -4,6 +4,8 @@ import { launchApp } from '@tests/support/acceptance/phone';
 import { runServerCommand } from '@tests/support/acceptance/server';
 import { pressButton } from '@tests/support/press-button';
 
+const ROW_DETAIL = / · \d/;
+
 let manager;
 let joel;
 
@@ -12,12 +14,10 @@ async function createInspection(name, reporter, startedAt) {
   return runServerCommand('createSubmittedInspection', { listing, reporter, startedAt });
 }
 
-function waitForRows(...expectedRows) {
-  return waitFor(() => {
-    const rows = screen.getAllByRole('button', { name: / · \d/ });
-    expect(rows).toHaveLength(expectedRows.length);
-    rows.forEach((row, index) => expect(row).toHaveTextContent(expectedRows[index].join('')));
-  });
+async function waitForRows(...expectedRows) {
+  await waitFor(() => expect(screen.queryAllByText(ROW_DETAIL).length).toBe(expectedRows.length));
+  const rows = screen.getAllByRole('button', { name: ROW_DETAIL });
+  expectedRows.forEach((texts, index) => expect(rows[index]).toHaveTextContent(texts.join('')));
 }
 
 async function selectFilter(filterName, optionName) {

@@ -3,7 +3,6 @@ import type { ParseKeys } from 'i18next';
 
 import type { Schemas } from '@/lib/api/api-client';
 
-import { SERVER_URL } from '../addresses';
 import type { Scenario, ScenarioContext } from '../scenario';
 import { applyLongNames, openSeedInspection } from '../seed-inspections';
 import { MAX_LENGTH_NAME } from '../seed-listings';
@@ -54,17 +53,16 @@ async function stubReportShare({ api, stubResponse }: ScenarioContext): Promise<
     createdBy: await api.getCurrentUser({}),
     includeProblemReports: false,
   };
-  await stubResponse('createReportShare', {
-    ...share,
-    url: `${SERVER_URL}/r/q7Jx0mVb3RkT9sLw2YhN5cZdA8uEfG1pKo4iXt6BnMy`,
-  });
   await stubResponse('listReportShares', { items: [share] });
 }
 
 export const scenarios: Scenario[] = [
   createScenario('flagged'),
   createScenario('compare', { clicks: ['review.compare.open'] }),
-  createScenario('compare-landscape', { listingName: 'Room 206', clicks: ['review.compare.open'] }),
+  createScenario('compare-landscape', {
+    listingName: 'Room 206',
+    clicks: ['review.compare.open', 'design.previousPhoto'],
+  }),
   createScenario('accept', { clicks: ['review.accept.action'] }),
   createScenario('request-retake', { clicks: ['review.retake.action', 'review.retake.commonReasons.bed'] }),
   createScenario('assignee', { clicks: ['review.retake.action', 'review.retake.assignee'] }),
@@ -99,7 +97,7 @@ export const scenarios: Scenario[] = [
   createScenario('share', {
     listingName: 'Lighthouse Flat',
     prepare: stubReportShare,
-    clicks: ['reports.title', 'reports.link'],
+    clicks: ['reports.title'],
   }),
   createScenario('loading', { prepare: ({ delayOperation }) => delayOperation('getInspection') }),
   createScenario('long-names', {

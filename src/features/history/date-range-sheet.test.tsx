@@ -19,8 +19,8 @@ async function renderSheet() {
 it.each([
   ['Today', '2025-03-20', '2025-03-20'],
   ['Yesterday', '2025-03-19', '2025-03-19'],
-  ['Last 7 days', '2025-03-14', '2025-03-20'],
-  ['Last 30 days', '2025-02-19', '2025-03-20'],
+  ['7 days', '2025-03-14', '2025-03-20'],
+  ['30 days', '2025-02-19', '2025-03-20'],
 ])('selects "%s" as %s to %s', async (label, fromDate, toDate) => {
   const onSelect = await renderSheet();
 

@@ -22,13 +22,16 @@ export function RetakeCard({ retake }: { retake: Schemas['RetakeRequest'] }): Re
 
   const { room, listing, photo } = retake;
   const image = { ...photo, label: t('retakes.photoLabel', { room: room.name }) };
+  const majorFindings = photo.findings
+    .map((finding, index) => ({ ...finding, number: index + 1 }))
+    .filter(({ severity }) => severity === 'major');
   const action = t('retakes.start', { count: remainingCount });
 
   return (
     <Card>
       <Row gap="lg" style={styles.summary}>
         <AnnotatedPhoto
-          image={{ ...image, source: getSource(photo.mediaKey, 'medium') }}
+          image={{ ...image, findings: majorFindings, source: getSource(photo.mediaKey, 'medium') }}
           onPress={() => setViewerIndex(0)}
           style={isTablet || photo.width > photo.height ? styles.widePhoto : styles.photo}
         />

@@ -39,6 +39,11 @@ export function DecisionSheet({
     onReset();
   }
 
+  // The sheet stays open during the request, because a failure would otherwise go unseen and lose the input.
+  function closeUnlessPending(): void {
+    if (!mutation.isPending) onClose();
+  }
+
   if (isRevisionConflict(mutation.error)) {
     return (
       <Sheet
@@ -58,8 +63,8 @@ export function DecisionSheet({
       title={title}
       description={description}
       isOpen={isOpen}
-      isDirty={isDirty}
-      onClose={onClose}
+      isDirty={isDirty && !mutation.isPending}
+      onClose={closeUnlessPending}
       onClosed={resetSheet}
       footer={
         <Stack>

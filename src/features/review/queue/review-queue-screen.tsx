@@ -49,6 +49,9 @@ export function ReviewQueueScreen(): ReactElement {
           header={
             <>
               <SubscriptionBanner />
+              {counts && !isReadOnly && (
+                <ApproveAllCard passedCount={counts.all_passed} onOpenInspection={selection.selectInspection} />
+              )}
               <UnderlineTabs
                 options={CATEGORIES.map((value) => ({
                   value,
@@ -58,9 +61,6 @@ export function ReviewQueueScreen(): ReactElement {
                 value={category}
                 onChange={setCategory}
               />
-              {counts && !isReadOnly && category !== 'waiting_for_retake' && (
-                <ApproveAllCard passedCount={counts.all_passed} onOpenInspection={selection.selectInspection} />
-              )}
             </>
           }
           empty={

@@ -26,7 +26,7 @@ export function RoomCheckScreen(): ReactElement {
                 <RoomActivityCard listing={inspection.listing} roomCheck={roomCheck} />
                 {roomCheck.shots.map((shot) => (
                   <Card key={shot.id}>
-                    <ShotComparison inspection={inspection} shot={shot} hasEvidence />
+                    <ShotComparison inspection={inspection} shot={shot} isDetailed />
                   </Card>
                 ))}
               </ScreenScrollView>

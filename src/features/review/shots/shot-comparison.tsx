@@ -17,11 +17,11 @@ import { useMatchLabel } from './use-match-label';
 interface ShotComparisonProps {
   inspection: Schemas['Inspection'];
   shot: Schemas['ShotCheck'];
-  /** Adds who took the photo, with its capture and upload times. */
-  hasEvidence?: boolean;
+  /** Emphasizes the caption, and adds who took the photo, with its capture and upload times. */
+  isDetailed?: boolean;
 }
 
-export function ShotComparison({ inspection, shot, hasEvidence }: ShotComparisonProps): ReactElement {
+export function ShotComparison({ inspection, shot, isDetailed }: ShotComparisonProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const getMatchLabel = useMatchLabel();
@@ -46,7 +46,10 @@ export function ShotComparison({ inspection, shot, hasEvidence }: ShotComparison
 
   return (
     <Stack>
-      <Text variant="detail" color="muted">{`${shot.caption} · ${result}`}</Text>
+      <Text
+        variant={isDetailed ? 'body' : 'detail'}
+        color={isDetailed ? 'text' : 'muted'}
+      >{`${shot.caption} · ${result}`}</Text>
       <PhotoPair shot={shot} photo={photo} timezone={listing.timezone} onPress={openCompare} />
       <Row justify="space-between">
         <FindingList photo={photo} />
@@ -77,7 +80,7 @@ export function ShotComparison({ inspection, shot, hasEvidence }: ShotComparison
           })}
         </Text>
       )}
-      {hasEvidence && <PhotoEvidence listing={listing} photo={photo} />}
+      {isDetailed && <PhotoEvidence listing={listing} photo={photo} />}
     </Stack>
   );
 }

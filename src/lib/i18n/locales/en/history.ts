@@ -15,7 +15,7 @@ export const history = {
     title: 'Dates',
     from: 'From {{date}}',
     to: 'To {{date}}',
-    lastDays: 'Last {{dayCount}} days',
+    lastDays: '{{dayCount}} days',
     apply: 'Show these dates',
   },
 } as const;

@@ -5,7 +5,7 @@ export const reports = {
   pdf: 'Send as PDF',
   pdfDetail: 'A file to keep or print',
   link: 'Send a link',
-  linkDetail: 'Anyone with it can open the report for 7 days',
+  linkDetail: 'Anyone can open it for 7 days',
   activeLinks: 'Active links',
   linksFailed: 'Active links couldn’t be loaded.',
   expires: 'Expires {{day}}, {{time}}',

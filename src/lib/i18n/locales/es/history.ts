@@ -17,7 +17,7 @@ export const history: Translation<'history'> = {
     title: 'Fechas',
     from: 'Del {{date}}',
     to: 'Al {{date}}',
-    lastDays: 'Últimos {{dayCount}} días',
+    lastDays: '{{dayCount}} días',
     apply: 'Ver estas fechas',
   },
 };

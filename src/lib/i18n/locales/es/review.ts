@@ -11,7 +11,7 @@ export const review: Translation<'review'> = {
   notices: {
     waitingToUpload: 'En este teléfono aún hay fotos pendientes de subir.',
     listingDeleted: 'Esta unidad se eliminó. Sus inspecciones siguen en el historial.',
-    snapshotOutdated: 'Las habitaciones o las fotos de referencia cambiaron después de iniciarse esta inspección.',
+    snapshotOutdated: 'Las habitaciones o sus referencias cambiaron después de iniciarse esta inspección.',
     clockAhead: 'El reloj del teléfono iba {{duration}} adelantado. Las horas de subida son las confiables.',
     clockBehind: 'El reloj del teléfono iba {{duration}} atrasado. Las horas de subida son las confiables.',
     minutes: '{{value}} minutos',
