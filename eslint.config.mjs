@@ -4,7 +4,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
 
-const TEST_FILES = ['**/*.test.{ts,tsx}'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/benchmarks/**'];
 
 /** Returns zones in which each layer may import only the layers after it. A layer is a list of paths under `root`. */
 function createLayerZones(root, layers) {
@@ -20,8 +20,8 @@ const appZones = [
   ...createLayerZones('src', [['root.tsx', 'app-providers.tsx'], ['app'], ['features'], ['lib'], ['design']]),
   ...createLayerZones('src/features', [
     ['navigation'],
-    ['settings', 'listings', 'history'],
-    ['auth', 'team', 'rooms', 'review'],
+    ['settings', 'rooms', 'history'],
+    ['auth', 'team', 'listings', 'review'],
     ['retakes', 'reports'],
     ['inspections'],
     ['uploads'],

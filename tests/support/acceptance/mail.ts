@@ -7,7 +7,7 @@ interface Mail {
   text: string;
 }
 
-export function waitForMail(recipient: string): Promise<Mail> {
+export async function waitForMail(recipient: string): Promise<Mail> {
   return waitFor(async () => {
     const mail = (await runServerCommand<Mail[]>('listSentMails')).find(({ to }) => to === recipient);
     if (!mail) throw new Error(`no mail was sent to recipient=${recipient}`);
