@@ -51,9 +51,9 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createStyles(({ colors, isDark }) => ({
   track: { flexDirection: 'row', borderRadius: radius.xxl, backgroundColor: colors.fill },
-  target: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: spacing.xs },
+  target: { flex: 1, flexDirection: 'row', minHeight: MIN_TOUCH_SIZE, padding: spacing.xs },
   segment: {
-    flexGrow: 1,
+    flex: 1,
     justifyContent: 'center',
     padding: spacing.xs,
     borderWidth: 1,

@@ -5,6 +5,7 @@ import type { IconComponent } from '../content/icon';
 import { Text } from '../content/text';
 import { Button } from '../controls/button';
 import { Stack } from '../layout/stack';
+import { useSurface } from '../layout/surface';
 import { radius, spacing } from '../theme/metrics';
 import type { Tone } from '../theme/themes';
 import { useTheme } from '../theme/use-theme';
@@ -27,10 +28,11 @@ export function EmptyState({
   action,
 }: EmptyStateProps): ReactElement {
   const { strongBackground, text } = useTheme().tones[tone];
+  const isOnPage = useSurface() === 'page';
   useAnnouncement(title);
 
   return (
-    <Stack gap="lg" style={styles.container}>
+    <Stack gap="lg" style={[styles.container, isOnPage && styles.centered]}>
       <View aria-hidden style={[styles.tile, { backgroundColor: strongBackground }]}>
         <Glyph size={28} color={text} />
       </View>
@@ -50,13 +52,9 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xxxl,
-  },
+  // Inside a card, flexGrow would stretch the card to the available height.
+  centered: { flexGrow: 1, justifyContent: 'center' },
+  container: { alignItems: 'center', paddingHorizontal: spacing.lg, paddingVertical: spacing.xxxl },
   tile: { width: 64, height: 64, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   text: { width: '100%', maxWidth: 300 },
 });

@@ -46,6 +46,6 @@ export function PickerField({ label, value, onPress, disabled }: PickerFieldProp
 }
 
 const styles = StyleSheet.create({
-  box: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  value: { flex: 1 },
+  box: { justifyContent: 'space-between', gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  value: { flexShrink: 1 },
 });

@@ -21,7 +21,7 @@ export function ConfirmDialog({ request }: { request: ConfirmRequest }): ReactEl
   return (
     <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, fadeStyle]}>
       <View role="alertdialog" aria-label={request.title} style={styles.dialog}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
+        <ScrollView alwaysBounceVertical={false} style={styles.scrollView} contentContainerStyle={styles.text}>
           <Text role="heading" variant="heading">
             {request.title}
           </Text>
@@ -58,5 +58,6 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     backgroundColor: colors.floating,
     boxShadow: shadows.high,
   },
+  scrollView: { flexGrow: 0 },
   text: { gap: spacing.sm },
 }));

@@ -61,6 +61,7 @@ export function Sheet({
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
+            style={styles.scrollView}
             contentContainerStyle={styles.content}
           >
             {content}
@@ -79,6 +80,8 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
+  // With its default flexGrow of 1, a ScrollView stretches a content-sized parent to the available height.
+  scrollView: { flexGrow: 0 },
   content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
   fullHeight: { flex: 1 },
   footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.md, paddingBottom: spacing.xs },

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Photo, spacing, Stack, Text, Touchable } from '@/design';
+import { Badge, Photo, spacing, Stack, Text, Touchable, useLayout } from '@/design';
 import { InspectionBadge } from '@/lib/ui/status-badges';
 
 import type { ShotItem } from './use-shot-items';
@@ -16,10 +16,11 @@ interface ShotTileProps {
 
 export function ShotTile({ item, menu, onPress }: ShotTileProps): ReactElement {
   const { t } = useTranslation();
+  const { isTablet } = useLayout();
   const regionCount = item.uploadState === 'done' ? item.shot.ignoreRegions.length : 0;
 
   return (
-    <Stack gap="xxs" style={styles.tile}>
+    <Stack gap="xxs" style={[styles.tile, { width: isTablet ? '33.3%' : '50%' }]}>
       <Touchable aria-label={t('rooms.shots.view', { caption: item.label })} onPress={onPress} style={styles.photo}>
         <Photo source={item.previewSource} aspectRatio={1} />
       </Touchable>
@@ -41,7 +42,7 @@ export function ShotTile({ item, menu, onPress }: ShotTileProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { width: '48.5%' },
+  tile: { paddingHorizontal: spacing.xs },
   photo: { marginBottom: spacing.xs },
-  menu: { position: 'absolute', top: 0, right: 0 },
+  menu: { position: 'absolute', top: 0, right: spacing.xs },
 });
