@@ -1,6 +1,5 @@
 export { Avatar } from './content/avatar';
 export { Badge } from './content/badge';
-export { CountBadge } from './content/count-badge';
 export { Icon, type IconComponent } from './content/icon';
 export { IconTile } from './content/icon-tile';
 export { Logo } from './content/logo';
@@ -33,21 +32,18 @@ export { FormTextField } from './fields/form-text-field';
 export { PickerField } from './fields/picker-field';
 export { SearchField } from './fields/search-field';
 export { SelectField } from './fields/select-field';
-export { TextField } from './fields/text-field';
 
 export { Card } from './layout/card';
 export { Inset } from './layout/inset';
 export { ListRow } from './layout/list-row';
 export { Row } from './layout/row';
 export { RowGroup } from './layout/row-group';
-export { SectionTitle } from './layout/section-title';
 export { Stack } from './layout/stack';
 export { TwoPane } from './layout/two-pane';
 export { useLayout } from './layout/use-layout';
 
 export { NavigationBar } from './navigation/navigation-bar';
 
-export { ActionMenu, type MenuAction } from './overlays/action-menu';
 export { confirmAction } from './overlays/confirm-action';
 export { MenuButton } from './overlays/menu-button';
 export { OverlayProvider } from './overlays/overlay-provider';
@@ -58,6 +54,7 @@ export { useDiscardGuard } from './overlays/use-discard-guard';
 
 export { AnnotatedPhoto, type AnnotatedImage } from './photos/annotated-photo';
 export { getBoxStyle, type Box } from './photos/box';
+export { FindingBox } from './photos/finding-box';
 export { FindingMarker } from './photos/finding-marker';
 export { Photo, type PhotoProps, type PhotoSource } from './photos/photo';
 export { PhotoViewer } from './photos/photo-viewer';
@@ -74,6 +71,6 @@ export { useContentStyle } from './screen/use-content-style';
 export { createStyles } from './theme/create-styles';
 export { DarkTheme } from './theme/dark-theme';
 export { MIN_TOUCH_SIZE, radius, spacing } from './theme/metrics';
-export type { ColorName, Tone } from './theme/themes';
+export type { Tone } from './theme/themes';
 export { FONT_SOURCES } from './theme/typography';
 export { useTheme } from './theme/use-theme';

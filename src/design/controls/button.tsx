@@ -9,7 +9,7 @@ import type { ColorName, Theme } from '../theme/themes';
 import { useTheme } from '../theme/use-theme';
 import { Touchable } from './touchable';
 
-type ButtonVariant = 'brand' | 'neutral' | 'inverted' | 'critical' | 'criticalSolid' | 'ghost';
+type ButtonVariant = 'brand' | 'neutral' | 'inverted' | 'critical' | 'criticalSolid';
 
 interface ButtonProps {
   label: string;
@@ -46,8 +46,6 @@ function getButtonColors({ colors, tones }: Theme, variant: ButtonVariant | 'dis
       return { fill: tones.critical.strongBackground, pressedFill: tones.critical.background, content: 'critical' };
     case 'criticalSolid':
       return { fill: colors.criticalFill, pressedFill: colors.criticalFillPressed, content: 'white' };
-    case 'ghost':
-      return { fill: colors.transparent, pressedFill: colors.fill, content: 'text' };
     case 'disabled':
       return { fill: colors.fill, pressedFill: colors.fill, content: 'muted' };
   }

@@ -10,7 +10,7 @@ interface IconButtonProps {
   icon: IconComponent;
   label: string;
   onPress: () => void;
-  /** `overlay` is for a button on top of a photo, and `compactOverlay` on top of a thumbnail. */
+  /** `overlay` is for a button on top of a photo. */
   variant?: keyof typeof ICON_PROPS;
   disabled?: boolean;
 }
@@ -18,8 +18,7 @@ interface IconButtonProps {
 const ICON_PROPS = {
   plain: { size: 24, color: 'text' },
   filled: { size: 22, color: 'text' },
-  overlay: { size: 22, color: 'white' },
-  compactOverlay: { size: 18, color: 'white' },
+  overlay: { size: 18, color: 'white' },
 } as const;
 
 export function IconButton({ icon, label, onPress, variant = 'plain', disabled }: IconButtonProps): ReactElement {
@@ -50,7 +49,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   plain: { backgroundColor: colors.transparent },
   filled: { backgroundColor: colors.fill },
-  overlay: { backgroundColor: colors.photoOverlay },
-  compactOverlay: { width: 30, height: 30, backgroundColor: colors.photoOverlay },
+  overlay: { width: 30, height: 30, backgroundColor: colors.photoOverlay },
   disabled: { opacity: 0.35 },
 }));

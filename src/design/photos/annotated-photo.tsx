@@ -40,15 +40,10 @@ export function AnnotatedPhoto({ image, aspectRatio, tag, onPress, style }: Anno
     style: [styles.frame, { aspectRatio: frameAspectRatio }, style],
   };
 
-  // The tag is at the bottom because finding markers are at the top-left corners of their boxes.
+  // The tag precedes the boxes so that it never covers a finding.
   const content = (
-    <>
-      <View style={getBoxStyle(getContainedBox(width / height, frameAspectRatio))}>
-        <Photo source={source} aspectRatio={width / height} cornerRadius={0} />
-        {findings.map((finding, index) => (
-          <FindingBox key={index} box={finding} severity={finding.severity} number={finding.number ?? index + 1} />
-        ))}
-      </View>
+    <View style={getBoxStyle(getContainedBox(width / height, frameAspectRatio))}>
+      <Photo source={source} aspectRatio={width / height} cornerRadius={0} />
       {tag !== undefined && (
         <View style={styles.tag}>
           <Text variant="tiny" weight="bold" color="white" numberOfLines={1}>
@@ -56,7 +51,10 @@ export function AnnotatedPhoto({ image, aspectRatio, tag, onPress, style }: Anno
           </Text>
         </View>
       )}
-    </>
+      {findings.map((finding, index) => (
+        <FindingBox key={index} box={finding} severity={finding.severity} number={finding.number ?? index + 1} />
+      ))}
+    </View>
   );
 
   return onPress ? (
@@ -74,7 +72,7 @@ const useStyles = createStyles(({ colors }) => ({
   frame: { overflow: 'hidden', borderRadius: radius.md, backgroundColor: colors.fill },
   tag: {
     position: 'absolute',
-    bottom: 6,
+    top: 6,
     left: 6,
     maxWidth: '90%',
     paddingHorizontal: spacing.sm,

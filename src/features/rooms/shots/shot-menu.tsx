@@ -46,7 +46,7 @@ export function ShotMenu({ listingId, room, shot: { id: shotId, caption } }: Sho
     <>
       <MenuButton
         title={caption}
-        variant="compactOverlay"
+        variant="overlay"
         accessibilityLabel={t('rooms.shots.actions', { caption })}
         actions={[
           { label: t('rooms.shots.editCaption'), icon: Pencil, onPress: () => setIsCaptionSheetOpen(true) },
