@@ -416,6 +416,7 @@ ALTER TABLE "report_shares" ADD CONSTRAINT "report_shares_inspection_fk" FOREIGN
 CREATE UNIQUE INDEX "users_email_key" ON "users" USING btree (lower("email"));--> statement-breakpoint
 CREATE INDEX "users_order_index" ON "users" USING btree ("org_id","display_name","id");--> statement-breakpoint
 CREATE INDEX "audit_events_order_index" ON "audit_events" USING btree ("org_id","id");--> statement-breakpoint
+CREATE INDEX "audit_events_action_index" ON "audit_events" USING btree ("org_id","action","id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_expiry_index" ON "refresh_tokens" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -424,8 +425,10 @@ CREATE INDEX "findings_check_photo_index" ON "findings" USING btree ("check_phot
 CREATE INDEX "problem_reports_inspection_index" ON "problem_reports" USING btree ("inspection_id");--> statement-breakpoint
 CREATE INDEX "inspections_history_index" ON "inspections" USING btree ("org_id","local_date","started_at","id");--> statement-breakpoint
 CREATE INDEX "inspections_status_index" ON "inspections" USING btree ("org_id","status","local_date","started_at","id");--> statement-breakpoint
-CREATE INDEX "inspections_listing_index" ON "inspections" USING btree ("listing_id","local_date","started_at","id");--> statement-breakpoint
-CREATE INDEX "inspections_reporter_index" ON "inspections" USING btree ("reporter_id","local_date","started_at","id");--> statement-breakpoint
+CREATE INDEX "inspections_listing_index" ON "inspections" USING btree ("listing_id","local_date","started_at","id","org_id");--> statement-breakpoint
+CREATE INDEX "inspections_reporter_index" ON "inspections" USING btree ("reporter_id","local_date","started_at","id","org_id","listing_id");--> statement-breakpoint
+CREATE INDEX "inspections_submitted_index" ON "inspections" USING btree ("org_id","local_date","listing_id") WHERE submitted_at is not null;--> statement-breakpoint
+CREATE INDEX "inspections_flagged_index" ON "inspections" USING btree ("org_id","local_date","listing_id","ever_flagged_room_ids") WHERE submitted_at is not null and ever_flagged_room_ids <> '{}';--> statement-breakpoint
 CREATE INDEX "inspections_unfinished_index" ON "inspections" USING btree ("org_id","status","listing_id") WHERE status <> 'approved' and discarded_at is null;--> statement-breakpoint
 CREATE INDEX "inspections_review_queue_index" ON "inspections" USING btree ("org_id","submitted_at","id") WHERE status in ('submitted', 'needs_retake');--> statement-breakpoint
 CREATE UNIQUE INDEX "retake_requests_open_key" ON "retake_requests" USING btree ("room_check_id") WHERE status = 'open';--> statement-breakpoint

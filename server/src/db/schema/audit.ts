@@ -57,6 +57,7 @@ export const auditEvents = pgTable(
     defineListingForeignKey('audit_events', table),
     defineEnumCheck('audit_events_action_check', table.action, AUDIT_ACTIONS),
     index('audit_events_order_index').on(table.orgId, table.id),
+    index('audit_events_action_index').on(table.orgId, table.action, table.id),
     ...definePolicies({
       select: sql`${isInOrganization} and ${hasAdminRole}`,
       insert: sql`${isInOrganization} and actor_id = ${currentUserId}`,
