@@ -16,8 +16,9 @@ export interface AuthenticatedUser {
 }
 
 export function createDatabase(connectionString: string, logger: Logger): Database {
-  // JIT compilation of the policy expressions takes longer than the queries that it would speed up.
-  const pool = new pg.Pool({ connectionString, options: '-c jit=off', connectionTimeoutMillis: 10_000 });
+  // JIT compilation and parallel workers both take longer to start than these short queries take to run.
+  const options = '-c jit=off -c max_parallel_workers_per_gather=0';
+  const pool = new pg.Pool({ connectionString, options, connectionTimeoutMillis: 10_000 });
   // A dropped connection emits 'error' on its client and, when idle, on the pool; unhandled, either ends the process.
   pool.on('connect', (client) => client.on('error', (error) => logger.warn({ err: error }, 'connection dropped')));
   pool.on('error', (error) => logger.debug({ err: error }, 'idle connection removed from the pool'));

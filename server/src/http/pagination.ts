@@ -25,7 +25,11 @@ export function createPage<Row>(rows: Row[], limit: number, getSortKey: (row: Ro
   const lastItem = items.at(-1);
   if (rows.length <= limit || lastItem === undefined) return { items, nextCursor: null };
 
-  return { items, nextCursor: Buffer.from(JSON.stringify(getSortKey(lastItem))).toString('base64url') };
+  return { items, nextCursor: encodeCursor(getSortKey(lastItem)) };
+}
+
+export function encodeCursor(sortKey: unknown[]): string {
+  return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
 }
 
 export function decodeCursor<SortKey>(cursor: string, sortKeySchema: z.ZodType<SortKey>): SortKey {

@@ -1,6 +1,7 @@
-import { and, desc, eq, inArray, lt } from 'drizzle-orm';
+import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
+import type { Transaction } from '../../db/database.ts';
 import { AUDIT_ACTIONS, auditEvents, listings, users, type AuditAction } from '../../db/schema/index.ts';
 import type { RequestContext } from '../../dependencies.ts';
 import { createPage, decodeCursor, type Page } from '../../http/pagination.ts';
@@ -33,8 +34,23 @@ const sortKeySchema = z.tuple([z.int()]);
 const actors = alias(users, 'actors');
 const targetUsers = alias(users, 'target_users');
 
+/** Selects one page per action from the action index, because a filter would scan the whole log for a rare category. */
+function buildPageCondition(tx: Transaction, { category, cursor, limit }: AuditEventQuery): SQL | undefined {
+  const isAfterCursor = cursor ? lt(auditEvents.id, decodeCursor(cursor, sortKeySchema)[0]) : undefined;
+  if (!category) return isAfterCursor;
+
+  const actions = AUDIT_ACTIONS.filter((action) => CATEGORY_BY_ACTION[action] === category);
+  const page = tx
+    .select({ id: auditEvents.id })
+    .from(auditEvents)
+    .where(and(eq(auditEvents.action, sql`category_action`), isAfterCursor))
+    .orderBy(desc(auditEvents.id))
+    .limit(limit + 1);
+  const pageIds = sql`select page.id from unnest(${sql.param(actions)}::text[]) as category_action, lateral ${page} as page`;
+  return sql`${auditEvents.id} = any(array(${pageIds}))`;
+}
+
 export async function listAuditEvents({ tx }: RequestContext, query: AuditEventQuery): Promise<Page<AuditEventItem>> {
-  const categoryActions = AUDIT_ACTIONS.filter((action) => CATEGORY_BY_ACTION[action] === query.category);
   const rows = await tx
     .select({
       id: auditEvents.id,
@@ -51,12 +67,7 @@ export async function listAuditEvents({ tx }: RequestContext, query: AuditEventQ
     .leftJoin(actors, eq(actors.id, auditEvents.actorId))
     .leftJoin(targetUsers, eq(targetUsers.id, auditEvents.targetUserId))
     .leftJoin(listings, eq(listings.id, auditEvents.listingId))
-    .where(
-      and(
-        query.category ? inArray(auditEvents.action, categoryActions) : undefined,
-        query.cursor ? lt(auditEvents.id, decodeCursor(query.cursor, sortKeySchema)[0]) : undefined,
-      ),
-    )
+    .where(buildPageCondition(tx, query))
     .orderBy(desc(auditEvents.id))
     .limit(query.limit + 1);
 

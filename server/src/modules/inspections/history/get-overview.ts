@@ -9,33 +9,37 @@ import type { Overview, OverviewQuery } from './schemas.ts';
 
 const MOST_FLAGGED_ROOM_COUNT = 5;
 
+const wasFlagged = sql`${inspections.everFlaggedRoomIds} <> '{}'`;
+
 function buildRangeCondition({ fromDate, toDate }: OverviewQuery): SQL | undefined {
   return and(between(inspections.localDate, fromDate, toDate), isNotNull(inspections.submittedAt));
 }
 
-async function countInspectionsPerDay(tx: Transaction, query: OverviewQuery): Promise<Overview['days']> {
+async function countByDate(tx: Transaction, condition: SQL | undefined): Promise<Map<string, number>> {
   const rows = await tx
-    .select({
-      date: inspections.localDate,
-      inspectionCount: count(),
-      firstTimePassCount: sql`count(*) filter (where cardinality(${inspections.everFlaggedRoomIds}) = 0)`.mapWith(
-        Number,
-      ),
-    })
+    .select({ date: inspections.localDate, inspectionCount: count() })
     .from(inspections)
-    .where(buildRangeCondition(query))
+    .where(condition)
     .groupBy(inspections.localDate);
+  return new Map(rows.map(({ date, inspectionCount }) => [date, inspectionCount]));
+}
 
-  return eachDayOfInterval({ start: parseISO(query.fromDate), end: parseISO(query.toDate) })
-    .map((day) => lightFormat(day, 'yyyy-MM-dd'))
-    .map((date) => rows.find((row) => row.date === date) ?? { date, inspectionCount: 0, firstTimePassCount: 0 });
+async function countInspectionsPerDay(tx: Transaction, query: OverviewQuery): Promise<Overview['days']> {
+  const inspectionCounts = await countByDate(tx, buildRangeCondition(query));
+  const flaggedCounts = await countByDate(tx, and(buildRangeCondition(query), wasFlagged));
+
+  return eachDayOfInterval({ start: parseISO(query.fromDate), end: parseISO(query.toDate) }).map((day) => {
+    const date = lightFormat(day, 'yyyy-MM-dd');
+    const inspectionCount = inspectionCounts.get(date) ?? 0;
+    return { date, inspectionCount, firstTimePassCount: inspectionCount - (flaggedCounts.get(date) ?? 0) };
+  });
 }
 
 function listMostFlaggedRooms(tx: Transaction, query: OverviewQuery): Promise<Overview['mostFlaggedRooms']> {
   const flags = tx
     .select({ roomId: sql<string>`unnest(${inspections.everFlaggedRoomIds})`.as('flagged_room_id') })
     .from(inspections)
-    .where(buildRangeCondition(query))
+    .where(and(buildRangeCondition(query), wasFlagged))
     .as('flags');
   const topRooms = tx
     .select({ roomId: flags.roomId, flaggedCount: count().as('flagged_count') })
