@@ -45,6 +45,14 @@ it("sets the subscription status of a user's organization", async () => {
   expect((await client.get('/organization')).body.subscriptionStatus).toBe('past_due');
 });
 
+it('lists each organization with its number of administrators', async () => {
+  const { orgId } = await createOrganization(server);
+
+  const { stdout } = await runCli(['list-organizations']);
+
+  expect(stdout).toContain(`${orgId}\tactive\t1\t"Harbor Stay"\n`);
+});
+
 it('exits with code 1 and names an unknown organization', async () => {
   await expect(runCli(['set-subscription', 'nobody@example.com', 'active'])).rejects.toMatchObject({
     code: 1,

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { z } from 'zod';
 
@@ -39,6 +40,12 @@ export const mediaStoreConfigSchema = z.discriminatedUnion(
   ],
   { error: 'must be disk or s3' },
 );
+
+/** What the API and the worker both need. */
+export const commonConfigSchema = databaseConfigSchema
+  .and(publicUrlConfigSchema)
+  .and(accessTokenConfigSchema)
+  .and(mediaStoreConfigSchema);
 
 export const httpConfigSchema = z
   .object({
@@ -83,4 +90,12 @@ export function parseConfig<Config>(schema: z.ZodType<Config>, environment: Node
   if (result.success) return result.data;
 
   throw new Error(result.error.issues.map(({ path, message }) => `${String(path[0])} ${message}`).join('\n'));
+}
+
+export function readConfigFile(variableName: string, path: string): Buffer {
+  try {
+    return readFileSync(path);
+  } catch (error) {
+    throw new Error(`${variableName} cannot be read: ${String(error)}`);
+  }
 }

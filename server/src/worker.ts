@@ -1,3 +1,4 @@
+import { createPrivateKey } from 'node:crypto';
 import { z } from 'zod';
 import { createSmtpMailer } from './adapters/mailer/smtp-mailer.ts';
 import {
@@ -5,17 +6,16 @@ import {
   type PlatformPushSenderOptions,
 } from './adapters/push-sender/platform-push-sender.ts';
 import { createComparisonPool } from './comparison/pool.ts';
-import { apnsConfigSchema, parseConfig, workerConfigSchema } from './config.ts';
+import { apnsConfigSchema, commonConfigSchema, parseConfig, readConfigFile, workerConfigSchema } from './config.ts';
 import { startJobRunner } from './jobs/job-runner.ts';
-import { assertDatabaseIsMigrated } from './migrate.ts';
 import { allJobs } from './modules/index.ts';
 import { runEntryPoint, waitForShutdownSignal } from './process-lifecycle.ts';
-import { createProductionDependencies, readConfigFile } from './production-dependencies.ts';
+import { createProductionDependencies } from './production-dependencies.ts';
 
 const serviceAccountSchema = z.object({ project_id: z.string(), client_email: z.string(), private_key: z.string() });
 
 function readFcmCredentials(path: string): PlatformPushSenderOptions['fcm'] {
-  const text = readConfigFile('FCM_SERVICE_ACCOUNT_FILE', path);
+  const text = readConfigFile('FCM_SERVICE_ACCOUNT_FILE', path).toString();
   try {
     const account = serviceAccountSchema.parse(JSON.parse(text));
     return { projectId: account.project_id, clientEmail: account.client_email, privateKey: account.private_key };
@@ -26,8 +26,14 @@ function readFcmCredentials(path: string): PlatformPushSenderOptions['fcm'] {
 
 function readApnsCredentials(path: string): PlatformPushSenderOptions['apns'] {
   const config = parseConfig(apnsConfigSchema);
+  const signingKey = readConfigFile('APNS_KEY_FILE', path).toString();
+  try {
+    createPrivateKey(signingKey);
+  } catch {
+    throw new Error('APNS_KEY_FILE must be a private key in a .p8 file');
+  }
   return {
-    signingKey: readConfigFile('APNS_KEY_FILE', path),
+    signingKey,
     keyId: config.APNS_KEY_ID,
     teamId: config.APNS_TEAM_ID,
     bundleId: config.APNS_BUNDLE_ID,
@@ -36,15 +42,14 @@ function readApnsCredentials(path: string): PlatformPushSenderOptions['apns'] {
 }
 
 async function runWorker(): Promise<void> {
-  const config = parseConfig(workerConfigSchema);
+  const config = parseConfig(commonConfigSchema.and(workerConfigSchema));
   const threadCount = config.COMPARISON_THREAD_COUNT;
-  const dependencies = createProductionDependencies();
   const mailer = createSmtpMailer({ url: config.SMTP_URL, from: config.MAIL_FROM, requireTls: true });
   const pushSender = createPlatformPushSender({
     fcm: config.FCM_SERVICE_ACCOUNT_FILE ? readFcmCredentials(config.FCM_SERVICE_ACCOUNT_FILE) : undefined,
     apns: config.APNS_KEY_FILE ? readApnsCredentials(config.APNS_KEY_FILE) : undefined,
   });
-  await assertDatabaseIsMigrated(dependencies.database);
+  const dependencies = await createProductionDependencies(config);
 
   const imageComparer = createComparisonPool({ threadCount });
   const jobRunner = await startJobRunner({ ...dependencies, imageComparer, mailer, pushSender }, allJobs, threadCount);
