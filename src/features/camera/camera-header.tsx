@@ -50,7 +50,7 @@ const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 56, paddingHorizontal: spacing.xs },
   titles: { flex: 1 },
   action: { width: MIN_TOUCH_SIZE },
-  segments: { flexDirection: 'row', gap: spacing.xs, paddingHorizontal: spacing.lg },
+  segments: { flexDirection: 'row', gap: spacing.xs, marginTop: spacing.xxs, paddingHorizontal: spacing.lg },
   segment: { flex: 1, height: 4, borderRadius: radius.pill },
   complete: { backgroundColor: colors.text },
   current: { backgroundColor: colors.accent },

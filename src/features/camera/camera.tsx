@@ -29,8 +29,8 @@ export function Camera({ title, subtitle, segments, onClose, ...shot }: CameraHe
 
   async function handleError(error: Error): Promise<void> {
     // A missing permission also fails the preview, and has its own prompt.
-    const { status } = await refreshPermission();
-    if (status === 'granted') {
+    const currentPermission = await refreshPermission();
+    if (currentPermission?.status === 'granted') {
       crashReporter.recordError(error);
       setHasFailed(true);
     }

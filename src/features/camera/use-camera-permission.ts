@@ -1,5 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from '@/services';
 import type { CameraPermission } from '@/services/camera';
@@ -7,33 +6,28 @@ import type { CameraPermission } from '@/services/camera';
 interface CameraPermissionState {
   /** Undefined until the first read completes. */
   permission: CameraPermission | undefined;
-  refreshPermission: () => Promise<CameraPermission>;
-  requestPermission: () => Promise<void>;
+  refreshPermission: () => Promise<CameraPermission | undefined>;
+  requestPermission: () => Promise<unknown>;
   openSettings: () => Promise<unknown>;
 }
 
 export function useCameraPermission(): CameraPermissionState {
   const { camera } = useServices();
-  const [permission, setPermission] = useState<CameraPermission>();
-  const refreshPermission = useCallback(async () => {
-    const currentPermission = await camera.getPermission();
-    setPermission(currentPermission);
-    return currentPermission;
-  }, [camera]);
+  // A query is fetched again when the app returns to the foreground, as it does from Settings.
+  const { data, refetch } = useQuery({
+    queryKey: ['cameraPermission'],
+    queryFn: () => camera.getPermission(),
+    gcTime: 0,
+  });
 
-  useEffect(() => {
-    void refreshPermission();
-    // The user may have changed the permission in Settings.
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void refreshPermission();
-    });
-    return () => subscription.remove();
-  }, [refreshPermission]);
+  async function refreshPermission(): Promise<CameraPermission | undefined> {
+    return (await refetch()).data;
+  }
 
   return {
-    permission,
+    permission: data,
     refreshPermission,
-    requestPermission: () => camera.requestPermission().then(setPermission),
+    requestPermission: () => camera.requestPermission().then(refreshPermission),
     openSettings: () => camera.openSettings().then(refreshPermission),
   };
 }

@@ -2,14 +2,15 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Callout, createStyles, IconButton, spacing, useElementSize, type PhotoProps } from '@/design';
+import { IconButton, spacing, useElementSize, type PhotoProps } from '@/design';
 import { useServices } from '@/services';
 import type { LocalPhoto } from '@/services/photo-processor';
 
 import { CameraControls } from './camera-controls';
+import { CameraNotice } from './camera-notice';
 import { CaptureErrorBanner } from './capture-error-banner';
 import { OpacitySlider } from './opacity-slider';
 import { ReferenceOverlay } from './reference-overlay';
@@ -40,7 +41,6 @@ export function Viewfinder(props: ViewfinderProps): ReactElement {
   const { caption, position, reference, hint, notice, onCapture, isTorchOn, onError } = props;
   const { t } = useTranslation();
   const { camera, keepAwake } = useServices();
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
   const { onLayout, ...availableSize } = useElementSize();
@@ -81,17 +81,13 @@ export function Viewfinder(props: ViewfinderProps): ReactElement {
               isRotated={isOverlayRotated}
             />
           )}
-          <View style={[styles.edge, styles.top]}>
-            <ShotCaption caption={caption} position={position} />
-            {notice !== undefined && notice !== dismissedNotice && (
-              <Callout
-                tone="warning"
-                message={notice}
-                action={{ label: t('camera.dismiss'), onPress: () => setDismissedNotice(notice) }}
-              />
-            )}
-          </View>
-          <View style={[styles.edge, styles.bottom]}>
+        </View>
+        <View style={styles.foreground}>
+          <ShotCaption caption={caption} position={position} />
+          {notice !== undefined && notice !== dismissedNotice && !captureError && (
+            <CameraNotice message={notice} onDismiss={() => setDismissedNotice(notice)} />
+          )}
+          <View style={styles.footer}>
             {captureError && <CaptureErrorBanner error={captureError} />}
             {overlay && <OpacitySlider value={opacity} onChange={setOpacity} />}
           </View>
@@ -118,7 +114,7 @@ export function Viewfinder(props: ViewfinderProps): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   container: { flex: 1 },
   row: { flexDirection: 'row' },
   area: { flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
@@ -127,9 +123,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
-    backgroundColor: colors.card,
   },
-  edge: { position: 'absolute', right: spacing.md, left: spacing.md, gap: spacing.sm },
-  top: { top: spacing.md },
-  bottom: { bottom: spacing.md },
-}));
+  foreground: { ...StyleSheet.absoluteFill, gap: spacing.sm, padding: spacing.md, pointerEvents: 'box-none' },
+  footer: { gap: spacing.sm, marginTop: 'auto' },
+});

@@ -3,7 +3,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar, Button, EmptyState, navigateBack, Screen, ScreenList } from '@/design';
+import { ActionBar, Button, EmptyState, navigateBack, Screen, ScreenList, showToast } from '@/design';
 import { isFailed, retryEntries, useQueueState, useUploadQueue } from '@/lib/upload-queue';
 
 import { isVisibleEntry } from './queue-summary';
@@ -16,8 +16,12 @@ export function UploadsScreen(): ReactElement {
   const queue = useUploadQueue();
   const { isPending, runAction } = useQueueAction();
   const entries = useQueueState((state) => state.entries).filter(isVisibleEntry);
-  const isSending = useQueueState((state) => state.isOnline && Object.keys(state.progressByEntryId).length > 0);
   const hasEntries = entries.length > 0;
+
+  async function retryAll(): Promise<void> {
+    await retryEntries(queue, entries);
+    showToast(t('uploads.retrying'), 'info');
+  }
 
   return (
     <Screen header="back" title={t('uploads.title')}>
@@ -42,8 +46,8 @@ export function UploadsScreen(): ReactElement {
           <Button
             icon={RefreshCw}
             label={t('uploads.uploadNow')}
-            isLoading={isPending || isSending}
-            onPress={() => runAction(() => retryEntries(queue, entries))}
+            isLoading={isPending}
+            onPress={() => runAction(retryAll)}
           />
         </ActionBar>
       )}

@@ -7,14 +7,14 @@ import type { QueueState, UploadQueue } from '../upload-queue';
 
 const DOWNLOAD_TIMEOUT_MS = 60_000;
 
-/** Returns the shots of each inspection, retake and listing that the user may still photograph, most urgent first. */
-function getRequiredShotSets(state: QueueState): Schemas['SnapshotShot'][][] {
+/** Returns the photos of each inspection, retake and listing that the user may still work on, most urgent first. */
+function getRequiredPhotoSets(state: QueueState): Schemas['StoredPhoto'][][] {
   const openInspections = getLocalInspections(state).filter(
     ({ id, status }) => status === 'in_progress' || state.entries.some(({ inspectionId }) => inspectionId === id),
   );
   return [
     ...openInspections.map(({ listing }) => getShots(listing.snapshot)),
-    ...state.retakes.map(({ room }) => room.shots),
+    ...state.retakes.map(({ room, photo }) => [...room.shots, photo]),
     ...state.listings.map(({ snapshot }) => getShots(snapshot)),
   ];
 }
@@ -32,8 +32,8 @@ async function downloadReference(queue: UploadQueue, mediaKey: string): Promise<
 }
 
 /** Downloads the missing photos one at a time, which leaves bandwidth for uploads. Rejects at the first failure. */
-export async function downloadReferences(queue: UploadQueue, shots: Schemas['SnapshotShot'][]): Promise<void> {
-  for (const { mediaKey } of shots) {
+export async function downloadReferences(queue: UploadQueue, photos: Schemas['StoredPhoto'][]): Promise<void> {
+  for (const { mediaKey } of photos) {
     if (queue.store.getState().storedMediaKeys.has(mediaKey)) continue;
 
     const download =
@@ -46,15 +46,15 @@ export async function downloadReferences(queue: UploadQueue, shots: Schemas['Sna
 
 /** Never rejects: the camera falls back to the server's copy, and the next reconnection tries again. */
 export async function prefetchReferences(queue: UploadQueue): Promise<void> {
-  for (const shots of getRequiredShotSets(queue.store.getState())) {
-    await downloadReferences(queue, shots).catch((error: unknown) => reportUnexpectedError(queue.services, error));
+  for (const photos of getRequiredPhotoSets(queue.store.getState())) {
+    await downloadReferences(queue, photos).catch((error: unknown) => reportUnexpectedError(queue.services, error));
   }
 }
 
 /** Call inside `queue.runExclusive`. */
 export async function deleteUnusedReferences(queue: UploadQueue): Promise<void> {
   const state = queue.store.getState();
-  const requiredKeys = new Set(getRequiredShotSets(state).flatMap((shots) => shots.map(({ mediaKey }) => mediaKey)));
+  const requiredKeys = new Set(getRequiredPhotoSets(state).flatMap((photos) => photos.map(({ mediaKey }) => mediaKey)));
   const storedKeys = [...state.storedMediaKeys];
 
   queue.store.setState({ storedMediaKeys: new Set(storedKeys.filter((mediaKey) => requiredKeys.has(mediaKey))) });

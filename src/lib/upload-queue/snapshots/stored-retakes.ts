@@ -3,6 +3,7 @@ import type { Schemas } from '@/lib/api';
 import type { QueueEntry, Records } from '../records';
 import { deleteRecord, saveRecord } from '../storage/record-storage';
 import type { UploadQueue } from '../upload-queue';
+import { deleteUnusedReferences } from './reference-photos';
 
 type RetakeRequest = Schemas['RetakeRequest'];
 type CheckPhotoEntry = Extract<QueueEntry, { type: 'uploadCheckPhoto' }>;
@@ -27,6 +28,7 @@ export function deleteClosedRetakes(queue: UploadQueue, openRetakes: RetakeReque
     for (const { id } of queue.store.getState().retakes) {
       if (!openRetakes.some((retake) => retake.id === id)) await deleteRecord(queue, 'retakes', id);
     }
+    await deleteUnusedReferences(queue);
   });
 }
 

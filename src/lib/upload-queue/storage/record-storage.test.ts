@@ -18,6 +18,7 @@ async function createVersion1Storage() {
   await photoFiles.moveFile('file:///cache/b.jpg', 'upload-queue/marta/photos/b.jpg');
   await photoFiles.moveFile('file:///cache/f.jpg', 'upload-queue/marta/photos/f.jpg');
   await photoFiles.moveFile('file:///cache/bed.jpg', 'upload-queue/marta/references/bed.jpg');
+  await photoFiles.moveFile('file:///cache/photo-2.jpg', 'upload-queue/marta/references/photo-2.jpg');
   return harness;
 }
 

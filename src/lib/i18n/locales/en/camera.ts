@@ -1,6 +1,6 @@
 export const camera = {
   close: 'Close camera',
-  dismiss: 'Got it',
+  dismiss: 'Dismiss message',
   shutter: 'Take photo',
   turnTorchOn: 'Turn flashlight on',
   turnTorchOff: 'Turn flashlight off',
@@ -9,7 +9,7 @@ export const camera = {
   hideOverlay: 'Hide overlay',
   showOverlay: 'Show overlay',
   viewReference: 'View reference photo',
-  shotPosition: '{{position}} of {{total}}',
+  shotPosition: '{{position}}\u00a0of\u00a0{{total}}',
   turnSideways: 'Turn your phone sideways',
   turnUpright: 'Turn your tablet upright',
   hints: {

@@ -35,6 +35,7 @@ export const uploads = {
   sentPercent: '{{percent}} sent',
   needsAttention: 'Needs your attention',
   uploadNow: 'Upload now',
+  retrying: 'Trying again now',
   shootAgain: 'Shoot again',
   remove: 'Remove',
   removal: {

@@ -2,7 +2,7 @@ import type { Translation } from '../translation';
 
 export const camera: Translation<'camera'> = {
   close: 'Cerrar la cámara',
-  dismiss: 'Entendido',
+  dismiss: 'Cerrar el mensaje',
   shutter: 'Tomar foto',
   turnTorchOn: 'Encender la linterna',
   turnTorchOff: 'Apagar la linterna',
@@ -11,7 +11,7 @@ export const camera: Translation<'camera'> = {
   hideOverlay: 'Ocultar la guía',
   showOverlay: 'Mostrar la guía',
   viewReference: 'Ver la foto de referencia',
-  shotPosition: '{{position}} de {{total}}',
+  shotPosition: '{{position}}\u00a0de\u00a0{{total}}',
   turnSideways: 'Pon el teléfono en horizontal',
   turnUpright: 'Pon la tableta en vertical',
   hints: {

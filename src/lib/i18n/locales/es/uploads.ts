@@ -37,6 +37,7 @@ export const uploads: Translation<'uploads'> = {
   sentPercent: '{{percent}} enviado',
   needsAttention: 'Requiere tu atención',
   uploadNow: 'Subir ahora',
+  retrying: 'Intentándolo de nuevo',
   shootAgain: 'Tomar otra',
   remove: 'Quitar',
   removal: {
