@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AnnotatedPhoto, useElementSize, ZoomView } from '@/design';
+import { FindingBox, useElementSize, ZoomView } from '@/design';
 import type { Schemas } from '@/lib/api';
-import { useMediaSource } from '@/lib/media';
+import { MediaImage } from '@/lib/media';
 
 import { AlignedReference, type Reference } from './aligned-reference';
 import { WipeView, type WipeMode } from './wipe-view';
@@ -18,15 +18,9 @@ interface CompareViewportProps {
 
 export function CompareViewport({ caption, reference, photo, mode }: CompareViewportProps): ReactElement {
   const { t } = useTranslation();
-  const getMediaSource = useMediaSource();
   const { width, height, onLayout } = useElementSize();
   const scale = Math.min(width / photo.width, height / photo.height);
   const frame = { width: photo.width * scale, height: photo.height * scale };
-  const image = {
-    ...photo,
-    source: getMediaSource(photo.mediaKey, 'full'),
-    label: t('review.photo.photoLabel', { caption }),
-  };
 
   return (
     <View testID="compare-viewport" onLayout={onLayout} style={styles.viewport}>
@@ -35,7 +29,15 @@ export function CompareViewport({ caption, reference, photo, mode }: CompareView
           <WipeView
             mode={mode}
             width={frame.width}
-            photo={<AnnotatedPhoto image={image} style={styles.photo} />}
+            photo={
+              <MediaImage
+                mediaKey={photo.mediaKey}
+                mediaSize="full"
+                label={t('review.photo.photoLabel', { caption })}
+                aspectRatio={photo.width / photo.height}
+                cornerRadius={0}
+              />
+            }
             reference={
               <AlignedReference
                 reference={reference}
@@ -43,7 +45,11 @@ export function CompareViewport({ caption, reference, photo, mode }: CompareView
                 frame={frame}
               />
             }
-          />
+          >
+            {photo.findings.map((finding, index) => (
+              <FindingBox key={finding.id} box={finding} severity={finding.severity} number={index + 1} />
+            ))}
+          </WipeView>
         </ZoomView>
       )}
     </View>
@@ -52,5 +58,4 @@ export function CompareViewport({ caption, reference, photo, mode }: CompareView
 
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
-  photo: { borderRadius: 0 },
 });

@@ -14,13 +14,15 @@ interface WipeViewProps {
   width: number;
   reference: ReactNode;
   photo: ReactNode;
+  /** Drawn over both photos. */
+  children: ReactNode;
 }
 
 const GRAB_DISTANCE = 32;
 const ACCESSIBILITY_STEP = 0.1;
 
 /** Covers the left part of `photo` with `reference`, up to a draggable divider. */
-export function WipeView({ mode, width, reference, photo }: WipeViewProps): ReactElement {
+export function WipeView({ mode, width, reference, photo, children }: WipeViewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const position = useSharedValue(0.5);
@@ -57,6 +59,7 @@ export function WipeView({ mode, width, reference, photo }: WipeViewProps): Reac
         <Animated.View style={[StyleSheet.absoluteFill, styles.clip, mode === 'photo' && styles.hidden, clipStyle]}>
           <Animated.View style={contentStyle}>{reference}</Animated.View>
         </Animated.View>
+        {children}
         {mode === 'split' && (
           <Animated.View
             accessible

@@ -2,8 +2,8 @@ import type { Translation } from '../translation';
 
 export const history: Translation<'history'> = {
   title: 'Historial',
-  searchAll: 'Buscar por unidad o persona',
-  searchOwn: 'Buscar por unidad',
+  searchAll: 'Buscar unidad o persona',
+  searchOwn: 'Buscar unidad',
   emptyTitle: 'Aún no hay inspecciones',
   emptyAll: 'Cada inspección se guarda aquí, con sus fotos, horas y personas.',
   emptyOwn: 'Cada inspección que hagas se guarda aquí, con sus fotos y horas.',
