@@ -22,14 +22,14 @@ export function FilterChips<Value extends string>({
       aria-label={label}
       value={value ?? ''}
       onValueChange={createOptionHandler(options, onChange)}
-      className="flex flex-wrap gap-2"
+      className="-m-1 flex gap-2 overflow-x-auto p-1 [scrollbar-width:none]"
     >
       {options.map((option) => (
         <ToggleGroup.Item
           key={option.value}
           value={option.value}
           className={clsx(
-            'h-8 rounded-full border px-3 text-t3 font-medium transition-colors pointer-coarse:h-11',
+            'h-8 shrink-0 rounded-full border px-3 text-t3 font-medium transition-colors pointer-coarse:h-11',
             option.value === value
               ? 'border-inverted bg-inverted text-on-inverted'
               : 'border-field-border text-muted hover:bg-fill',

@@ -48,7 +48,7 @@ export function Table<Row>(props: TableProps<Row>): ReactNode {
               {primaryColumn.renderCell(row)}
               <dl className="mt-1.5 flex flex-wrap items-center gap-x-3 gap-y-1 pl-11 text-t3 text-muted @3xl:hidden">
                 {detailColumns.map(({ header, renderCell, hasInlineHeader }) => (
-                  <div key={header} className="flex items-baseline gap-1">
+                  <div key={header} className="flex items-baseline gap-1 has-[dd:empty]:hidden">
                     <dt className={hasInlineHeader ? 'shrink-0' : 'sr-only'}>{header}</dt>
                     <dd>{renderCell(row)}</dd>
                   </div>

@@ -12,7 +12,7 @@ import { INSPECTION_STATUSES } from './inspection-statuses.ts';
 type Inspection = Schemas['InspectionSummary'];
 
 function formatDuration({ startedAt, submittedAt }: Inspection): string {
-  if (!submittedAt) return '–';
+  if (!submittedAt) return '';
   return `${formatNumber(differenceInMinutes(submittedAt, startedAt, { roundingMethod: 'round' }))} min`;
 }
 

@@ -18,14 +18,18 @@ const DETAIL_COLUMNS: Column<Row>[] = [
   {
     header: 'Role',
     className: 'whitespace-nowrap',
-    renderCell: (row) => (hasError(row, 'role_invalid') ? '–' : ROLE_LABELS[row.role]),
+    renderCell: (row) => (hasError(row, 'role_invalid') ? null : ROLE_LABELS[row.role]),
   },
   {
     header: 'Access',
     className: 'whitespace-nowrap',
     renderCell: (row) => formatScope(row.scopeAll, row.listings.length),
   },
-  { header: 'Language', renderCell: (row) => (hasError(row, 'language_invalid') ? '–' : LOCALE_LABELS[row.locale]) },
+  {
+    header: 'Language',
+    className: 'whitespace-nowrap',
+    renderCell: (row) => (hasError(row, 'language_invalid') ? null : LOCALE_LABELS[row.locale]),
+  },
   { header: 'Status', className: 'w-2/7', renderCell: (row) => <RowStatus errors={row.errors} /> },
 ];
 

@@ -32,7 +32,7 @@ export function NameForm({ name }: { name: string }): ReactElement {
         control={form.control}
         name="name"
         label="Organization name"
-        hint="Shown in the app and on turnover reports."
+        hint="Shown here and in the app."
         autoComplete="organization"
       />
       <FormError />

@@ -13,7 +13,7 @@ export default function OrganizationPage(): ReactElement {
 
   return (
     <div className="flex max-w-3xl flex-col gap-4">
-      <PageHeader title="Organization" description="How your business appears to your team and in reports." />
+      <PageHeader title="Organization" description="How your business appears to your team." />
       <QueryView query={organizationQuery}>
         {({ id, name, createdAt }) => (
           <>

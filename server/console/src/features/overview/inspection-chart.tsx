@@ -14,6 +14,7 @@ export default function InspectionChart({ days }: { days: OverviewDay[] }): Reac
       width="100%"
       height="100%"
       data={days}
+      margin={{ top: 10, right: 4 }}
       barCategoryGap="18%"
       aria-label="Inspections per day. Use the arrow keys to read each day."
     >

@@ -13,7 +13,7 @@ export function StatisticTiles({ overview }: { overview: Overview }): ReactEleme
   function formatComparison(previousValue: string): string {
     return previousTotals.inspectionCount === 0
       ? `In the last ${days.length} days`
-      : `Previous ${days.length} days: ${previousValue}`;
+      : `Prior ${days.length} days: ${previousValue}`;
   }
 
   const tiles = [

@@ -28,7 +28,7 @@ function getEmptyMessage(isChosenView: boolean, search: string): string {
 
 export function ListingPicker({ control, user }: ListingPickerProps): ReactElement {
   const { field, fieldState } = useController({ control, name: 'listingChanges' });
-  const { value: changes, onChange } = field;
+  const { value: changes, onChange, ref } = field;
   const [view, setView] = useState<'all' | 'chosen'>('all');
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedSearch(searchText);
@@ -45,6 +45,7 @@ export function ListingPicker({ control, user }: ListingPickerProps): ReactEleme
     <div role="group" aria-label="Choose listings" className="rounded-r3 border border-field-border">
       <div className="flex flex-wrap items-center gap-2 border-b border-outline p-2">
         <SearchField
+          ref={ref}
           label="Search listings"
           value={isChosenView ? '' : searchText}
           onChange={(event) => searchAllListings(event.target.value)}

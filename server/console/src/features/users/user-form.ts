@@ -1,21 +1,25 @@
 import { z } from 'zod';
 import type { RequestBody, Schemas } from '../../api/types.ts';
 import { emailSchema, nameSchema } from '../../lib/field-schemas.ts';
+import { formatNumber } from '../../lib/format.ts';
 
 const MAX_LISTING_CHANGE_COUNT = 1000;
 
-export const userFormSchema = z.object({
+const userFieldsSchema = z.object({
   displayName: nameSchema,
   email: emailSchema,
   locale: z.enum(['en', 'es']),
   role: z.enum(['reporter', 'manager', 'admin']),
   scope: z.enum(['all_listings', 'chosen_listings']),
-  listingChanges: z
-    .array(z.object({ id: z.string(), name: z.string(), isChosen: z.boolean() }))
-    .max(MAX_LISTING_CHANGE_COUNT, `Change at most ${MAX_LISTING_CHANGE_COUNT} listings at a time.`),
+  listingChanges: z.array(z.object({ id: z.string(), name: z.string(), isChosen: z.boolean() })),
 });
 
-export type UserFormValues = z.infer<typeof userFormSchema>;
+export type UserFormValues = z.infer<typeof userFieldsSchema>;
+
+export const userFormSchema = userFieldsSchema.refine(
+  (values) => hasAllListings(values) || values.listingChanges.length <= MAX_LISTING_CHANGE_COUNT,
+  { path: ['listingChanges'], error: `Change at most ${formatNumber(MAX_LISTING_CHANGE_COUNT)} listings at a time.` },
+);
 
 export function getDefaultValues(user?: Schemas['User']): UserFormValues {
   return {

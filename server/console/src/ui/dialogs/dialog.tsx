@@ -17,8 +17,9 @@ export function Dialog({ title, description, isConfirmation, onDismiss, children
 
   // Radix restores the focus only to its own Trigger, which a dialog that is mounted on demand does not have.
   function restoreFocus(): void {
-    const target = opener instanceof HTMLElement && opener.isConnected ? opener : document.querySelector('main');
-    target?.focus({ preventScroll: true });
+    if (opener instanceof HTMLElement) opener.focus({ preventScroll: true });
+    // The opener can be gone, as with the row of a completed request.
+    if (document.activeElement === document.body) document.querySelector('main')?.focus({ preventScroll: true });
   }
 
   return (
