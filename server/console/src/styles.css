@@ -31,12 +31,22 @@
 }
 
 @layer base {
+  main * {
+    /* Keeps a focused control clear of the sticky top bar. */
+    @apply scroll-mt-16;
+  }
+
   body {
     @apply bg-card text-t4 text-text antialiased;
   }
 
   :focus-visible {
     @apply outline-2 outline-offset-2 outline-text;
+  }
+
+  /* Chromium outlines an SVG element, such as the chart, after a click too. */
+  :focus:not(:focus-visible) {
+    outline: none;
   }
 
   button:enabled {

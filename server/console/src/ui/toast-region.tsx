@@ -7,6 +7,7 @@ export function ToastRegion(): ReactElement {
   return (
     <Toaster
       position="top-right"
+      offset={{ top: 5 }}
       icons={{ success: <CircleCheck className="size-4" />, error: <CircleAlert className="size-4" /> }}
       toastOptions={{
         unstyled: true,

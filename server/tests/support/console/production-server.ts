@@ -17,7 +17,7 @@ const HOST = '127.0.0.1';
 const IP_ADDRESS_NAME_TYPE = 7;
 const apiStartLineSchema = z.object({ address: z.object({ port: z.int() }) });
 
-export interface ProductionServer {
+interface ProductionServer {
   url: string;
   mails: SmtpInbox['mails'];
   createSetupLink(): Promise<string>;

@@ -22,7 +22,7 @@ export default function InspectionChart({ days }: { days: OverviewDay[] }): Reac
       <XAxis dataKey="date" tickFormatter={formatShortDate} minTickGap={32} tickMargin={6} {...AXIS_PROPS} />
       <YAxis width="auto" allowDecimals={false} tickFormatter={formatNumber} {...AXIS_PROPS} />
       <Tooltip
-        cursor={{ fill: 'var(--color-fill)' }}
+        cursor={{ fill: 'var(--color-fill)', stroke: 'none' }}
         isAnimationActive={false}
         content={({ label }) => <ChartTooltip day={days.find(({ date }) => date === label)} />}
       />

@@ -30,7 +30,7 @@ export function Dialog({ title, description, isConfirmation, onDismiss, children
             role={isConfirmation ? 'alertdialog' : 'dialog'}
             onCloseAutoFocus={restoreFocus}
             className={clsx(
-              'relative flex max-h-full w-full scroll-pb-24 flex-col gap-5 overflow-y-auto rounded-r5 bg-floating px-6 pt-6',
+              'relative flex max-h-full w-full scroll-py-24 flex-col gap-5 overflow-y-auto rounded-r5 bg-floating px-6 pt-6',
               'shadow-high outline-none motion-safe:animate-zoom-in',
               isConfirmation ? 'max-w-sm' : 'max-w-lg',
             )}
