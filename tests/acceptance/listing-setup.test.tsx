@@ -2,10 +2,10 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 
 import { launchApp } from '@tests/support/acceptance/phone';
 import { runServerCommand } from '@tests/support/acceptance/server';
+import { suppressInteractionManagerWarning } from '@tests/support/interaction-manager-warning';
 import { pressButton } from '@tests/support/press-button';
 
-// react-native-draggable-flatlist uses InteractionManager, whose deprecation React Native logs through warnOnce.
-jest.mock('react-native/Libraries/Utilities/warnOnce');
+beforeAll(suppressInteractionManagerWarning);
 
 it('sets up a listing whose reference shot is captured in airplane mode', async () => {
   const { manager } = await runServerCommand('createOrganization');

@@ -4,10 +4,10 @@ import type { ApiClient } from '@/lib/api';
 import { createNetworkError } from '@dev/fakes/fake-api-client';
 import { createListing, createRoom } from '@tests/support/fixtures/listings';
 import { getPathname, renderApp } from '@tests/support/render-app';
+import { suppressInteractionManagerWarning } from '@tests/support/interaction-manager-warning';
 import { pressButton } from '@tests/support/press-button';
 
-// react-native-draggable-flatlist uses InteractionManager, whose deprecation React Native logs through warnOnce.
-jest.mock('react-native/Libraries/Utilities/warnOnce');
+beforeAll(suppressInteractionManagerWarning);
 
 const ROOMS = ['a', 'b', 'c'].map((id) => createRoom({ id, name: `Room ${id}` }));
 
