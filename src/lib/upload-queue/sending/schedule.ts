@@ -9,25 +9,30 @@ export function getGroupId(entry: QueueEntry): string {
   return entry.type === 'uploadReferenceShot' ? entry.room.id : entry.inspectionId;
 }
 
-function findNextEntry(group: QueueEntry[]): QueueEntry | undefined {
-  const failedTypes = group.filter(isFailed).map(({ type }) => type);
-  if (failedTypes.includes('startInspection')) return undefined;
-
-  // The submission goes last, even after a photo that replaces a failed one: the server needs every shot first.
-  const sendableEntries = group.filter((entry) => !isFailed(entry));
-  const nextEntry = sendableEntries.find(({ type }) => type !== 'submitInspection');
-  return nextEntry ?? (failedTypes.includes('uploadCheckPhoto') ? undefined : sendableEntries[0]);
+/** A group's oldest entry of the lowest rank is its head. A failed head blocks the group until the user resolves it. */
+function getRank(entry: QueueEntry): number {
+  switch (entry.type) {
+    case 'startInspection':
+      return 0;
+    // The server needs every shot before the submission, including a photo that was shot again after submitting.
+    case 'uploadCheckPhoto':
+      return isFailed(entry) ? 1 : 0;
+    case 'submitInspection':
+      return 2;
+    default:
+      return isFailed(entry) ? 3 : 0;
+  }
 }
 
 /** Returns the entry that each group sends next. */
 export function getNextEntries(entries: QueueEntry[]): QueueEntry[] {
-  const groups = new Map<string, QueueEntry[]>();
+  const headsByGroupId = new Map<string, QueueEntry>();
   for (const entry of entries) {
-    const group = groups.get(getGroupId(entry));
-    if (group) group.push(entry);
-    else groups.set(getGroupId(entry), [entry]);
+    const groupId = getGroupId(entry);
+    const head = headsByGroupId.get(groupId);
+    if (!head || getRank(entry) < getRank(head)) headsByGroupId.set(groupId, entry);
   }
-  return [...groups.values()].flatMap((group) => findNextEntry(group) ?? []);
+  return [...headsByGroupId.values()].filter((entry) => !isFailed(entry));
 }
 
 /** The jitter keeps a hotel's phones from retrying together after an outage. */

@@ -24,10 +24,6 @@ export function startSender(queue: UploadQueue): Sender {
   let restartCount = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function getDueAt(entry: QueueEntry): number {
-    return Math.max(pausedUntil, schedulesByGroupId.get(getGroupId(entry))?.dueAt ?? EARLIEST_TIME);
-  }
-
   function scheduleGroup(groupId: string, outcome: Outcome): void {
     const now = performance.now();
     if (outcome.result === 'acknowledged') {
@@ -61,15 +57,20 @@ export function startSender(queue: UploadQueue): Sender {
     if (queue.signal.aborted) return;
 
     // The group that has waited longest goes first, so a backlog does not delay the current inspection.
-    const nextEntries = getNextEntries(queue.store.getState().entries)
+    const candidates = getNextEntries(queue.store.getState().entries)
       .filter((entry) => !controllersByGroupId.has(getGroupId(entry)))
-      .sort((first, second) => getDueAt(first) - getDueAt(second))
+      .map((entry) => ({ entry, dueAt: schedulesByGroupId.get(getGroupId(entry))?.dueAt ?? EARLIEST_TIME }))
+      .sort((first, second) => first.dueAt - second.dueAt)
       .slice(0, MAX_CONCURRENT_REQUESTS - controllersByGroupId.size);
 
-    const now = performance.now();
-    nextEntries.filter((entry) => getDueAt(entry) <= now).forEach(startAttempt);
-    const delayedEntry = nextEntries.find((entry) => getDueAt(entry) > now);
-    if (delayedEntry) timer = setTimeout(sendDueEntries, Math.ceil(getDueAt(delayedEntry) - now));
+    for (const { entry, dueAt } of candidates) {
+      const delayMs = Math.max(dueAt, pausedUntil) - performance.now();
+      if (delayMs > 0) {
+        timer = setTimeout(sendDueEntries, Math.ceil(delayMs));
+        return;
+      }
+      startAttempt(entry);
+    }
   }
 
   function restart(): void {
