@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { UnprocessableError } from '../../http/errors.ts';
 
@@ -11,6 +12,13 @@ const LUMA_SAMPLE_SIZE = 64;
 /** JPEG, PNG and WebP, in hex. Checked first, so that an upload never reaches sharp's other parsers, such as SVG. */
 const SUPPORTED_SIGNATURE = /^(ffd8ff|89504e47|52494646.{8}57454250)/;
 
+// sharp runs on libuv's 4 threads, which token verification and file access need too. A burst of uploads that took
+// them all would delay every other request.
+const limitConcurrency = pLimit(2);
+
+// Every photo is processed once, so libvips's operation cache would only hold memory.
+sharp.cache(false);
+
 interface NormalizedPhoto {
   bytes: Buffer;
   width: number;
@@ -21,7 +29,10 @@ interface NormalizedPhoto {
 export async function normalizePhoto(bytes: Buffer): Promise<NormalizedPhoto> {
   assertSupportedFormat(bytes);
   await assertPixelCount(bytes);
+  return limitConcurrency(() => encodePhoto(bytes));
+}
 
+async function encodePhoto(bytes: Buffer): Promise<NormalizedPhoto> {
   const { data, info } = await sharp(bytes)
     .autoOrient()
     .resize(MAX_LONG_EDGE, MAX_LONG_EDGE, { fit: 'inside', withoutEnlargement: true })
