@@ -17,13 +17,16 @@ export const isUndiscardedInspectionOfListing = and(
 export async function buildTurnoverStatus({ tx, clock }: TransactionContext): Promise<SQL<TurnoverStatus | null>> {
   const timezoneRows = await tx.selectDistinct({ timezone: listings.timezone }).from(listings);
   const timezones = timezoneRows.map(({ timezone }) => timezone);
-  const currentDates = sql`${sql.param(timezones.map((timezone) => getLocalDate(clock.now(), timezone)))}::date[]`;
-  const listingDate = sql`(${currentDates})[array_position(${sql.param(timezones)}::text[], ${listings.timezone})]`;
-  // The second comparison implies the first, which lets PostgreSQL read these rows once for all listings.
-  const isToday = sql`${inspections.localDate} = any(${currentDates}) and ${inspections.localDate} = ${listingDate}`;
+  const currentDates = timezones.map((timezone) => getLocalDate(clock.now(), timezone));
+  const listingDate = sql`(${sql.param(currentDates)}::date[])[array_position(${sql.param(timezones)}::text[], ${listings.timezone})]`;
+  // This subquery does not refer to `listings`, so PostgreSQL runs it once instead of once per listing.
+  const currentApprovals = tx
+    .select({ listingId: inspections.listingId, localDate: inspections.localDate })
+    .from(inspections)
+    .where(and(eq(inspections.status, 'approved'), inArray(inspections.localDate, [...new Set(currentDates)])));
 
-  function hasInspection(status: InspectionStatus, condition?: SQL): SQL {
-    const matches = and(isUndiscardedInspectionOfListing, eq(inspections.status, status), condition);
+  function hasInspection(status: InspectionStatus): SQL {
+    const matches = and(isUndiscardedInspectionOfListing, eq(inspections.status, status));
     return exists(tx.select({ id: inspections.id }).from(inspections).where(matches));
   }
 
@@ -31,7 +34,7 @@ export async function buildTurnoverStatus({ tx, clock }: TransactionContext): Pr
     when ${hasInspection('needs_retake')} then 'retake'
     when ${hasInspection('submitted')} then 'needs_review'
     when ${hasInspection('in_progress')} then 'in_progress'
-    when ${hasInspection('approved', isToday)} then 'ready'
+    when (${listings.id}, ${listingDate}) in ${currentApprovals} then 'ready'
   end`;
 }
 
