@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { withSystemTransaction, type AuthenticatedUser } from '../../src/db/database.ts';
 import { listingAccess, organizations, userCredentials, users, type UserRole } from '../../src/db/schema/index.ts';
+import type { AppDependencies } from '../../src/dependencies.ts';
 import { startSession } from '../../src/modules/accounts/auth/sessions.ts';
 import { hashPassword } from '../../src/modules/accounts/passwords.ts';
 import { getUserRow } from '../../src/modules/accounts/users/user-rows.ts';
-import type { TestServer } from './start-test-server.ts';
 
 const password = randomUUID();
 const passwordHash = await hashPassword(password);
@@ -30,7 +30,7 @@ export interface TestOrganization {
   reporter: TestUser;
 }
 
-export async function createUser(server: TestServer, options: UserOptions): Promise<TestUser> {
+export async function createUser(server: AppDependencies, options: UserOptions): Promise<TestUser> {
   const { orgId, role, displayName = 'Joel Tan', listingIds } = options;
   const id = randomUUID();
   const user = { id, orgId, role, displayName, scopeAll: !listingIds, email: `${randomUUID()}@example.com` };
@@ -45,7 +45,7 @@ export async function createUser(server: TestServer, options: UserOptions): Prom
   return { ...user, password };
 }
 
-export async function createOrganization(server: TestServer): Promise<TestOrganization> {
+export async function createOrganization(server: AppDependencies): Promise<TestOrganization> {
   const orgId = randomUUID();
   await withSystemTransaction(server.database, (tx) =>
     tx.insert(organizations).values({ id: orgId, name: 'Harbor Stay' }),
@@ -60,7 +60,7 @@ export async function createOrganization(server: TestServer): Promise<TestOrgani
 
 /** Starts an app session without the cost of verifying a password. */
 export async function createSession(
-  server: TestServer,
+  server: AppDependencies,
   user: { id: string },
 ): Promise<{ accessToken: string; refreshToken: string }> {
   const { accessToken, refreshToken } = await withSystemTransaction(server.database, async (tx) =>
