@@ -1,4 +1,4 @@
-import type { Page, Request, Route } from 'playwright-core';
+import type { Page, Route } from 'playwright-core';
 import type { ApiResponse, OperationId } from '@/lib/api/api-client';
 import { OPERATIONS } from '@/lib/api/operations.generated';
 
@@ -24,7 +24,7 @@ export interface ApiStubs {
   disconnectApi(): Promise<void>;
 }
 
-export function createApiStubs(page: Page, onRequestDelayed: (request: Request) => void): ApiStubs {
+export function createApiStubs(page: Page, holdRoute: (route: Route) => void): ApiStubs {
   async function interceptOperation(operationId: OperationId, handleRoute: (route: Route) => unknown): Promise<void> {
     const { method, path } = OPERATIONS[operationId];
     const pathPattern = new RegExp(`^${path.replace(/\{\w+\}/g, '[^/]+')}$`);
@@ -46,7 +46,7 @@ export function createApiStubs(page: Page, onRequestDelayed: (request: Request) 
       interceptOperation(operationId, (route) =>
         route.fulfill({ status, headers: API_HEADERS, json: { status, code } }),
       ),
-    delayOperation: (operationId) => interceptOperation(operationId, (route) => onRequestDelayed(route.request())),
+    delayOperation: (operationId) => interceptOperation(operationId, holdRoute),
     async disconnectApi() {
       await page.route('**/api/v1/**', (route) => route.abort('internetdisconnected'));
     },

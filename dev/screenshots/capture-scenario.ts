@@ -1,5 +1,5 @@
 import path from 'node:path';
-import type { Browser, Page } from 'playwright-core';
+import type { Browser, Page, Route } from 'playwright-core';
 import { i18n } from '@/lib/i18n';
 import { APP_URL } from './addresses';
 import { createApiStubs } from './api-stubs';
@@ -17,7 +17,11 @@ const FIRST_BUNDLE_TIMEOUT_MS = 300_000;
 async function scaleText(page: Page, factor: number): Promise<void> {
   await page.evaluate((textScale) => {
     const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span, input, textarea')];
-    const measurements = elements.map((element) => {
+    // Tab labels and avatars limit their own scaling on a phone.
+    const scalableElements = elements.filter(
+      (element) => !element.closest('[role="tab"]:has(svg), [aria-hidden="true"]'),
+    );
+    const measurements = scalableElements.map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
       return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
     });
@@ -49,6 +53,13 @@ export async function captureScenario(browser: Browser, scenario: Scenario, opti
   });
   const { waitForIdle, ignoreRequest } = trackRequests(page);
 
+  const heldRoutes: Route[] = [];
+
+  function holdRoute(route: Route): void {
+    heldRoutes.push(route);
+    ignoreRequest(route.request());
+  }
+
   async function openApp(appPath: string): Promise<void> {
     await page.goto(APP_URL + appPath, { timeout: FIRST_BUNDLE_TIMEOUT_MS });
     await page.locator('#root [dir="auto"]:visible:not([data-testid="dev-control"] *)').first().waitFor();
@@ -68,7 +79,7 @@ export async function captureScenario(browser: Browser, scenario: Scenario, opti
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
 
     const t = i18n.getFixedT(options.language);
-    await scenario.run({ page, t, api, openApp, waitForIdle, ...createApiStubs(page, ignoreRequest) });
+    await scenario.run({ page, t, api, openApp, waitForIdle, ...createApiStubs(page, holdRoute) });
     if (options.textScale !== 1) {
       await waitForIdle();
       await scaleText(page, options.textScale);
@@ -82,6 +93,9 @@ export async function captureScenario(browser: Browser, scenario: Scenario, opti
     await writeScreenshot('failed');
     throw error;
   } finally {
+    // Removing the stubs would otherwise let a held or retried write reach the server.
+    await Promise.allSettled(heldRoutes.map((route) => route.abort()));
+    await page.goto('about:blank');
     await page.unrouteAll({ behavior: 'ignoreErrors' });
     await page.close();
   }

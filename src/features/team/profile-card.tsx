@@ -12,7 +12,7 @@ export function ProfileCard({ user, badges, children }: ProfileCardProps): React
   return (
     <Card>
       <Stack gap="lg">
-        <Row gap="lg">
+        <Row gap="lg" wrap>
           <Avatar name={user.displayName} size={56} />
           <Stack gap="sm" style={styles.identity}>
             <Stack gap="xxs">
@@ -31,5 +31,5 @@ export function ProfileCard({ user, badges, children }: ProfileCardProps): React
 }
 
 const styles = StyleSheet.create({
-  identity: { flex: 1 },
+  identity: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
 });

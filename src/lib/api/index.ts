@@ -1,6 +1,5 @@
 export type { ApiClient, ApiRequest, ApiResponse, OperationId, RequestOptions, Schemas } from './api-client';
 export { ApiError, hasProblemCode, isAccessError, isConnectionError, type ProblemCode } from './api-error';
 export { getErrorMessage, getProblemMessage } from './error-message';
-export { useApiMutation, useApiPages, useApiQuery, type ApiPagesResult } from './query-hooks';
+export { useApiMutation, useApiPages, useApiQuery } from './query-hooks';
 export { QueryProvider } from './query-provider';
-export type { UploadFile } from './schema.generated';

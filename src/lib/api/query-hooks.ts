@@ -45,7 +45,7 @@ type PagedOperationId = { [Id in OperationId]: ApiResponse<Id> extends Page ? Id
 type ApiPage<Id extends PagedOperationId> = Extract<ApiResponse<Id>, Page>;
 type ApiPageItem<Id extends PagedOperationId> = ApiPage<Id>['items'][number];
 
-export type ApiPagesResult<Id extends PagedOperationId> = UseInfiniteQueryResult<InfiniteData<ApiPage<Id>>> & {
+type ApiPagesResult<Id extends PagedOperationId> = UseInfiniteQueryResult<InfiniteData<ApiPage<Id>>> & {
   /** The items of every loaded page. */
   items: ApiPageItem<Id>[];
   loadMore: () => void;

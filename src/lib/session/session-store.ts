@@ -12,7 +12,7 @@ import {
 } from './session-storage';
 
 /** Why the server ended the session. */
-export type SignOutReason = 'deactivated' | 'expired';
+type SignOutReason = 'deactivated' | 'expired';
 
 interface SessionState {
   isRestored: boolean;

@@ -1,3 +1,5 @@
+import type { ProblemCode } from '@/lib/api/api-error';
+
 export const errors = {
   unreachable: "Can't reach the server",
   unknown: 'Something went wrong. Try again.',
@@ -45,5 +47,5 @@ export const errors = {
     subscription_canceled: 'The subscription was canceled. Contact your administrator.',
     successor_invalid: "That person can't become the administrator. Choose someone else.",
     temporary_password_expired: 'Your temporary password has expired. Ask your administrator for a new one.',
-  },
+  } satisfies Partial<Record<ProblemCode, string>>,
 } as const;

@@ -2,7 +2,7 @@ import type { Translation } from '../translation';
 
 export const team: Translation<'team'> = {
   title: 'Equipo',
-  search: 'Buscar por nombre o correo',
+  search: 'Nombre o correo',
   filters: {
     all: 'Todos',
     manager: 'Gerentes',
@@ -45,7 +45,7 @@ export const team: Translation<'team'> = {
     },
   },
   reporters: {
-    title: 'Asignar inspectores',
+    title: 'Inspectores',
     description: 'Elige quién puede ver e inspeccionar esta unidad. Los cambios se guardan al instante.',
     emptyTitle: 'Aún no hay inspectores',
   },
