@@ -21,7 +21,7 @@ export function RetakeDetail({ retake }: { retake: Schemas['RetakeRequest'] }): 
           <View style={styles.grid}>
             {retake.room.shots.map((shot) => (
               <Stack key={shot.id} gap="xs" style={styles.cell}>
-                <Photo source={getSource(shot.mediaKey, 'medium')} aspectRatio={3 / 4} />
+                <Photo source={getSource(shot.mediaKey, 'medium')} aspectRatio={shot.width / shot.height} />
                 <Text variant="detail" color="muted">
                   {shot.caption}
                 </Text>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Screen, ScreenScrollView } from '@/design';
 import { ShareReportButton } from '@/features/reports/share-report-button';
@@ -19,13 +20,14 @@ interface InspectionReviewProps {
 
 /** A whole screen on phones, and the second pane on tablets. */
 export function InspectionReview({ inspectionId, onContinue }: InspectionReviewProps): ReactElement {
+  const { t } = useTranslation();
   const query = useInspection(inspectionId);
   const isReadOnly = useIsReadOnly();
 
   return (
     <Screen
       header="back"
-      title={query.data?.listing.name}
+      title={query.data?.listing.name ?? t('review.title')}
       actions={query.data?.actions.canShare && <ShareReportButton inspection={query.data} />}
     >
       <QueryView query={query} skeleton={<ReviewSkeleton />}>

@@ -86,6 +86,18 @@ it('asks before discarding a typed note', async () => {
   await waitFor(() => expect(screen.queryByLabelText('Note (optional)')).toBeNull());
 });
 
+it('offers no discard while the request is pending', async () => {
+  const { apiClient } = await openAcceptSheet();
+  apiClient.acceptRoomCheck.mockReturnValue(new Promise(() => undefined));
+  await fireEventAsync.changeText(screen.getByLabelText('Note (optional)'), 'New duvet');
+  await pressButton('Accept room');
+  await screen.findByRole('button', { name: 'Accept room', busy: true });
+
+  await pressButton('Close');
+
+  expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
+});
+
 describe('after a revision conflict', () => {
   async function causeConflict() {
     const review = await openAcceptSheet();

@@ -1,4 +1,5 @@
 export const review = {
+  title: 'Inspection',
   summary: {
     started: 'Started {{time}}',
     submitted: 'Submitted {{time}}',

@@ -1,6 +1,7 @@
 import type { Translation } from '../translation';
 
 export const review: Translation<'review'> = {
+  title: 'Inspección',
   summary: {
     started: 'Iniciada {{time}}',
     submitted: 'Enviada {{time}}',
