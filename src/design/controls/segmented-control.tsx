@@ -30,18 +30,17 @@ export function SegmentedControl<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={styles.segment}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text
-                variant="detail"
-                weight={isSelected ? 'bold' : 'medium'}
-                color={isSelected ? 'text' : 'muted'}
-                align="center"
-              >
-                {option.label}
-              </Text>
-            </View>
+            {isSelected && <View style={styles.selection} />}
+            <Text
+              variant="detail"
+              weight={isSelected ? 'bold' : 'medium'}
+              color={isSelected ? 'text' : 'muted'}
+              align="center"
+            >
+              {option.label}
+            </Text>
           </Touchable>
         );
       })}
@@ -51,14 +50,13 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createStyles(({ colors, isDark }) => ({
   track: { flexDirection: 'row', borderRadius: radius.xxl, backgroundColor: colors.fill },
-  target: { flex: 1, flexDirection: 'row', minHeight: MIN_TOUCH_SIZE, padding: spacing.xs },
-  segment: {
-    flex: 1,
-    justifyContent: 'center',
-    padding: spacing.xs,
+  segment: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE, padding: spacing.sm },
+  selection: {
+    position: 'absolute',
+    inset: spacing.xs,
     borderWidth: 1,
     borderRadius: radius.xl,
-    borderColor: colors.transparent,
+    borderColor: colors.outline,
+    backgroundColor: isDark ? colors.fillPressed : colors.card,
   },
-  selected: { borderColor: colors.outline, backgroundColor: isDark ? colors.fillPressed : colors.card },
 }));

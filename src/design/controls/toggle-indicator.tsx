@@ -1,11 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { Switch, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '../content/icon';
 import { createStyles } from '../theme/create-styles';
 import { radius } from '../theme/metrics';
-import { useTheme } from '../theme/use-theme';
+import { SwitchIndicator } from './switch-indicator';
 
 export interface ToggleIndicatorProps {
   control: 'checkbox' | 'radio' | 'switch';
@@ -15,19 +15,7 @@ export interface ToggleIndicatorProps {
 /** Displays `value` only; the enclosing row handles presses and accessibility. */
 export function ToggleIndicator({ control, value }: ToggleIndicatorProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
-
-  if (control === 'switch') {
-    return (
-      <View aria-hidden style={styles.switch}>
-        <Switch
-          value={value}
-          thumbColor={colors.white}
-          trackColor={{ false: colors.disabled, true: colors.brandFill }}
-        />
-      </View>
-    );
-  }
+  if (control === 'switch') return <SwitchIndicator value={value} />;
 
   return (
     <View style={[styles.box, styles[control], value && styles.checked]}>
@@ -37,7 +25,6 @@ export function ToggleIndicator({ control, value }: ToggleIndicatorProps): React
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  switch: { pointerEvents: 'none' },
   box: {
     width: 24,
     height: 24,

@@ -44,18 +44,27 @@ export function Callout({ tone, title, message, icon, onPress, action }: Callout
   const content = (
     <>
       <Glyph size={18} color={color} />
-      <Text variant="detail" style={[styles.message, { color }]}>
-        {title !== undefined && (
-          <>
-            <Text variant="detail" weight="bold" style={{ color }}>
-              {title}
-            </Text>{' '}
-          </>
-        )}
-        <Text variant="detail" style={{ color }}>
-          {message}
+      <View style={styles.body}>
+        <Text variant="detail" style={[styles.message, { color }]}>
+          {title !== undefined && (
+            <>
+              <Text variant="detail" weight="bold" style={{ color }}>
+                {title}
+              </Text>{' '}
+            </>
+          )}
+          <Text variant="detail" style={{ color }}>
+            {message}
+          </Text>
         </Text>
-      </Text>
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <Text variant="detail" weight="bold" style={[styles.actionLabel, { color }]}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
     </>
   );
 
@@ -71,13 +80,6 @@ export function Callout({ tone, title, message, icon, onPress, action }: Callout
   return (
     <View role={tone === 'critical' ? 'alert' : undefined} style={style}>
       {content}
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="detail" weight="bold" style={[styles.actionLabel, { color }]}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
     </View>
   );
 }
@@ -91,7 +93,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radius.md,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
-  action: { minWidth: MIN_TOUCH_SIZE, maxWidth: '40%', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  actionLabel: { textAlign: 'right', textDecorationLine: 'underline' },
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 10, paddingVertical: spacing.md },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+  // The negative margin keeps the touch target from increasing the callout's height.
+  action: {
+    justifyContent: 'center',
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    marginVertical: -spacing.sm,
+  },
+  actionLabel: { textDecorationLine: 'underline' },
 });

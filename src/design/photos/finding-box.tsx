@@ -9,8 +9,12 @@ import { FindingMarker, MARKER_SIZE, type FindingMarkerProps } from './finding-m
 /** Closer to the photo's edge than this fraction, a marker outside the box's corner would be clipped. */
 const EDGE_THRESHOLD = 0.12;
 
-function getMarkerOffset(coordinate: number): number {
-  return coordinate < EDGE_THRESHOLD ? spacing.xs : -MARKER_SIZE * 0.6;
+/** Below this fraction of the photo, a marker centred on the box's corner would cover the finding. */
+const SMALL_BOX_THRESHOLD = 0.2;
+
+function getMarkerOffset(start: number, length: number): number {
+  if (start < EDGE_THRESHOLD) return spacing.xs;
+  return -MARKER_SIZE * (length < SMALL_BOX_THRESHOLD ? 0.8 : 0.5);
 }
 
 export function FindingBox({ box, number, severity }: FindingMarkerProps & { box: Box }): ReactElement {
@@ -19,7 +23,7 @@ export function FindingBox({ box, number, severity }: FindingMarkerProps & { box
   return (
     <View testID="finding-box" style={getBoxStyle(box)}>
       <View style={[StyleSheet.absoluteFill, styles.outline, styles[severity]]} />
-      <View style={[styles.marker, { left: getMarkerOffset(box.x), top: getMarkerOffset(box.y) }]}>
+      <View style={[styles.marker, { left: getMarkerOffset(box.x, box.w), top: getMarkerOffset(box.y, box.h) }]}>
         <FindingMarker number={number} severity={severity} />
       </View>
     </View>
