@@ -57,6 +57,7 @@ export const scenarios: Scenario[] = [
     login: 'reporter',
     async run(context) {
       const { page, t } = context;
+      await context.editResponse('getListing', (listing) => ({ ...listing, runningInspections: [] }));
       await openSeedListing(context, 'Room 205');
       await page.getByRole('switch', { name: t('listings.offlineSave.title') }).click();
       await page.getByText(t('listings.offlineSave.saved')).waitFor();

@@ -49,8 +49,8 @@ export function SegmentedControl<Value extends string>({
 }
 
 const useStyles = createStyles(({ colors, isDark }) => ({
-  track: { flexDirection: 'row', borderRadius: radius.xxl, backgroundColor: colors.fill },
-  segment: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE, padding: spacing.sm },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.xxl, backgroundColor: colors.fill },
+  segment: { flexGrow: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE, padding: spacing.sm },
   selection: {
     position: 'absolute',
     inset: spacing.xs,
