@@ -83,7 +83,7 @@ it('asks before discarding a typed note', async () => {
   await pressButton('Close');
   await pressButton('Discard');
 
-  await waitFor(() => expect(screen.queryByLabelText('Note (optional)')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Note (optional)')).not.toBeOnTheScreen());
 });
 
 it('offers no discard while the request is pending', async () => {
@@ -120,7 +120,7 @@ describe('after a revision conflict', () => {
   it('sends the new revision and the same note, without the replaced photo, on the next try', async () => {
     const { getSentBody } = await causeConflict();
     await pressButton('Review again');
-    await waitFor(() => expect(screen.queryByText('This inspection changed.')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('This inspection changed.')).not.toBeOnTheScreen());
 
     await pressButton('Accept Bedroom');
     await submitAcceptance();

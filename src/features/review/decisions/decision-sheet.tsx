@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Callout, Sheet, Stack } from '@/design';
@@ -34,10 +34,11 @@ export function DecisionSheet({
 }: DecisionSheetProps): ReactElement {
   const { t } = useTranslation();
 
-  function resetSheet(): void {
-    mutation.reset();
-    onReset();
-  }
+  const { reset: resetMutation } = mutation;
+
+  useEffect(() => {
+    if (isOpen) resetMutation();
+  }, [isOpen, resetMutation]);
 
   // The sheet stays open during the request, because a failure would otherwise go unseen and lose the input.
   function closeUnlessPending(): void {
@@ -50,7 +51,7 @@ export function DecisionSheet({
         title={title}
         isOpen={isOpen}
         onClose={onClose}
-        onClosed={mutation.reset}
+
         footer={<Button label={t('review.conflict.reviewAgain')} onPress={onClose} />}
       >
         <Callout tone="critical" title={t('review.conflict.title')} message={t('review.conflict.message')} />
@@ -65,7 +66,7 @@ export function DecisionSheet({
       isOpen={isOpen}
       isDirty={isDirty && !mutation.isPending}
       onClose={closeUnlessPending}
-      onClosed={resetSheet}
+      onClosed={onReset}
       footer={
         <Stack>
           {mutation.error && <Callout tone="critical" message={getErrorMessage(mutation.error)} />}
