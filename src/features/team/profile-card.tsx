@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Avatar, Card, Row, Stack, Text } from '@/design';
+import { Avatar, Card, Row, spacing, Stack, Text } from '@/design';
 import type { Schemas } from '@/lib/api';
 
 interface ProfileCardProps extends PropsWithChildren {
@@ -12,7 +12,7 @@ export function ProfileCard({ user, badges, children }: ProfileCardProps): React
   return (
     <Card>
       <Stack gap="lg">
-        <Row gap="lg" wrap>
+        <Row gap="lg" wrap style={styles.summary}>
           <Avatar name={user.displayName} size={56} />
           <Stack gap="sm" style={styles.identity}>
             <Stack gap="xxs">
@@ -31,5 +31,6 @@ export function ProfileCard({ user, badges, children }: ProfileCardProps): React
 }
 
 const styles = StyleSheet.create({
+  summary: { rowGap: spacing.md },
   identity: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
 });
