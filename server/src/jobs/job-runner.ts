@@ -11,25 +11,28 @@ export interface JobRunner {
   stop(): Promise<void>;
 }
 
-/** Runs the oldest due job of the queue. Returns false if there was none. */
+type RunOutcome = 'completed' | 'failed' | 'idle';
+
+/** Runs the oldest due job of the queue. The outcome is `idle` if there was none. */
 export async function runNextJob(
   boss: PgBoss,
   dependencies: WorkerDependencies,
   job: Job,
   fetchOptions: PgBoss.FetchOptions = {},
-): Promise<boolean> {
+): Promise<RunOutcome> {
   const [queuedJob] = await boss.fetch<object>(job.name, { ...fetchOptions, includeMetadata: true });
-  if (!queuedJob) return false;
+  if (!queuedJob) return 'idle';
 
   try {
     await job.run(dependencies, queuedJob.data, queuedJob.retryCount);
     // Completed jobs are deleted, not archived, so the queue's size depends on its backlog alone.
     await boss.deleteJob(job.name, queuedJob.id);
+    return 'completed';
   } catch (error) {
     dependencies.logger.error({ err: error, jobName: job.name, jobId: queuedJob.id }, 'job failed');
     await boss.fail(job.name, queuedJob.id);
+    return 'failed';
   }
-  return true;
 }
 
 // PgBoss.work does not await its completion query, so a dropped connection there is an unhandled rejection.
@@ -40,11 +43,12 @@ async function consumeQueue(
   signal: AbortSignal,
 ): Promise<void> {
   while (!signal.aborted) {
-    const hasRunJob = await runNextJob(boss, dependencies, job).catch((error: unknown) => {
+    const outcome = await runNextJob(boss, dependencies, job).catch((error: unknown): RunOutcome => {
       dependencies.logger.error({ err: error, jobName: job.name }, 'job queue is unavailable');
-      return false;
+      return 'idle';
     });
-    if (!hasRunJob) await sleep(POLLING_INTERVAL_MS);
+    if (outcome === 'idle') await sleep(POLLING_INTERVAL_MS);
+    if (outcome === 'failed') await sleep(job.pauseAfterFailureMs ?? 0);
   }
 }
 

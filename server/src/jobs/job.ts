@@ -9,6 +9,8 @@ export interface Job<Payload extends object = object> {
   schedule?: string;
   /** A CPU-bound job runs on as many consumers as the worker has comparison threads. */
   isCpuBound?: boolean;
+  /** How long a consumer waits after a failed run before it takes another job. */
+  pauseAfterFailureMs?: number;
   /** `failureCount` is the number of earlier runs of this job that threw or expired. */
   run(dependencies: WorkerDependencies, payload: Payload, failureCount: number): Promise<void>;
 }

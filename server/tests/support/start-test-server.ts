@@ -68,7 +68,7 @@ export async function startTestServer(options: TestServerOptions): Promise<TestS
     mailer: createFakeMailer(createLogger('silent')),
     pushSender: createFakePushSender(createLogger('silent')),
     settings: { publicUrl: url, accessTokenSecret: 'test'.repeat(8), requiresHttps: false, trustedProxies: [] },
-    runNextJob: (job) => runNextJob(boss, server, job, { ignoreStartAfter: true }),
+    runNextJob: async (job) => (await runNextJob(boss, server, job, { ignoreStartAfter: true })) !== 'idle',
     runJobs() {
       // Calls run in sequence, so that none returns while another still has a job active.
       lastDrain = lastDrain.then(drainQueues);

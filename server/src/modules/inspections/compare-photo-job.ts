@@ -80,6 +80,8 @@ async function recordFailure(
 export const comparePhotoJob: Job<ComparisonPayload> = {
   name: 'compare-photo',
   isCpuBound: true,
+  // Without the pause, a short outage of the media store would use up the retries of the whole backlog.
+  pauseAfterFailureMs: 5000,
   // retryLimit exceeds MAX_COMPARISON_RETRY_COUNT because each failure is recorded by the run after it:
   // a worker that is killed, or that loses the database, cannot record its own.
   queueOptions: { retryLimit: 10, retryDelay: 1, retryBackoff: true, expireInSeconds: 20 },
