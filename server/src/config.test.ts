@@ -19,6 +19,7 @@ it.each([
   ['TLS_CERTIFICATE_FILE', 'is missing without a proxy', httpConfigSchema, {}],
   ['TLS_KEY_FILE', 'is missing beside a certificate', httpConfigSchema, { TLS_CERTIFICATE_FILE: 'tls.crt' }],
   ['TRUSTED_PROXIES', 'is not an address', httpConfigSchema, { TRUSTED_PROXIES: 'true' }],
+  ['TRUSTED_PROXIES', 'includes every address', httpConfigSchema, { TRUSTED_PROXIES: '0.0.0.0/0' }],
   ['SMTP_URL', 'is missing', workerConfigSchema, { MAIL_FROM: 'roomtrue@example.com' }],
 ])('names %s when it %s', (variableName, _condition, schema, environment) => {
   expect(() => parseConfig(schema, environment)).toThrow(variableName);

@@ -57,6 +57,7 @@ export const httpConfigSchema = z
       .string()
       .transform((list) => list.split(',').map((address) => address.trim()))
       .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or subnets')))
+      .refine((addresses) => !addresses.some((address) => address.endsWith('/0')), 'must not include every address')
       .default([]),
   })
   .refine((config) => Boolean(config.TLS_CERTIFICATE_FILE) === Boolean(config.TLS_KEY_FILE), {
