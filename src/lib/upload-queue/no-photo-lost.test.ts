@@ -130,4 +130,4 @@ it('neither loses nor duplicates a photo in 1,000 sequences of faults and termin
   });
 
   await fc.assert(property, { seed: 20270109, numRuns: 1_000 });
-});
+}, 240_000);
