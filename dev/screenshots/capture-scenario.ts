@@ -16,7 +16,9 @@ const FIRST_BUNDLE_TIMEOUT_MS = 300_000;
 /** A browser has no system text size, so this multiplies the size of each text element as a phone would. */
 async function scaleText(page: Page, factor: number): Promise<void> {
   await page.evaluate((textScale) => {
-    const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span, input, textarea')];
+    const elements = Array.from(
+      document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span, input, textarea'),
+    );
     // Tab labels and avatars limit their own scaling on a phone.
     const scalableElements = elements.filter(
       (element) => !element.closest('[role="tab"]:has(svg), [aria-hidden="true"]'),

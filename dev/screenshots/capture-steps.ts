@@ -39,7 +39,7 @@ export async function startOfflineInspection(
 
 export async function submitOfflineInspection(context: ScenarioContext): Promise<void> {
   const rooms = await startOfflineInspection(context);
-  await clickButton(context, context.t('inspections.run.photographRoom', { room: rooms[0]?.name }));
+  await clickButton(context, context.t('inspections.run.photographRoom', { room: rooms[0]?.name ?? '' }));
   await takePhotos(context, rooms.flatMap(({ shots }) => shots).length);
   await clickButton(context, context.t('inspections.submit.action'));
 }
