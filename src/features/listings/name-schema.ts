@@ -1,7 +1,9 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
-export const MAX_NAME_LENGTH = 80;
+import { LIMITS } from '@/lib/api';
+
+export const MAX_NAME_LENGTH = LIMITS.createListing.name.maxLength;
 
 /** Validates the name of a listing or a room. */
 export function createNameSchema(t: TFunction): z.ZodString {

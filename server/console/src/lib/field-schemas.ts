@@ -1,15 +1,14 @@
 import { z } from 'zod';
+import { LIMITS } from '../api/limits.generated.ts';
 
 // Zod otherwise compiles its parsers with `new Function`, which the Content-Security-Policy forbids.
 z.config({ jitless: true });
 
-const MAX_NAME_LENGTH = 80;
-const MAX_EMAIL_LENGTH = 254;
-const MIN_PASSWORD_LENGTH = 8;
-const MAX_PASSWORD_LENGTH = 128;
-const RESET_CODE_LENGTH = 8;
-
-export const NEW_PASSWORD_HINT = `At least ${MIN_PASSWORD_LENGTH} characters`;
+const MAX_NAME_LENGTH = LIMITS.createUser.displayName.maxLength;
+const MAX_EMAIL_LENGTH = LIMITS.createUser.email.maxLength;
+export const MIN_PASSWORD_LENGTH = LIMITS.changePassword.newPassword.minLength;
+const MAX_PASSWORD_LENGTH = LIMITS.changePassword.newPassword.maxLength;
+const RESET_CODE_LENGTH = LIMITS.resetPassword.code.maxLength;
 
 export const nameSchema = z
   .string()

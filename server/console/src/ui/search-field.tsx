@@ -1,9 +1,10 @@
 import { clsx } from 'clsx';
 import { Search } from 'lucide-react';
 import type { ComponentProps, ReactElement } from 'react';
+import { LIMITS } from '../api/limits.generated.ts';
 
 /** The lowest limit among the API's search parameters. */
-const MAX_SEARCH_LENGTH = 80;
+const MAX_SEARCH_LENGTH = LIMITS.listInspections.search.maxLength;
 
 export function SearchField({ label, className, ...props }: ComponentProps<'input'> & { label: string }): ReactElement {
   return (

@@ -1,9 +1,21 @@
 import { z } from 'zod';
 import { COPY_TARGET_STATUSES, INSPECTION_STATUSES, ROOM_TYPES } from '../../db/schema/index.ts';
 import { pageQuerySchema } from '../../http/pagination.ts';
-import { createTextSchema, idSchema, personSchema, timestampInputSchema, timestampSchema } from '../../http/schemas.ts';
+import {
+  createTextSchema,
+  idSchema,
+  nameSchema,
+  personSchema,
+  timestampInputSchema,
+  timestampSchema,
+} from '../../http/schemas.ts';
 import { photoUploadSchema, storedPhotoSchema } from '../media/schemas.ts';
-import { MAX_IGNORE_REGIONS_PER_SHOT, MAX_NAMES_PER_COPY, MAX_ROOMS_PER_LISTING } from './limits.ts';
+import {
+  MAX_IGNORE_REGIONS_PER_SHOT,
+  MAX_NAMES_PER_COPY,
+  MAX_ROOMS_PER_LISTING,
+  MAX_SHOTS_PER_ROOM,
+} from './limits.ts';
 import { isTimezoneName } from './timezones.ts';
 
 /** A box drawn to the edge of a photo can end just past 1 through floating-point rounding. */
@@ -11,7 +23,7 @@ const MAX_COORDINATE = 1 + 1e-6;
 
 // Responses
 
-export const boxSchema = z
+const boxSchema = z
   .object({ x: z.number(), y: z.number(), w: z.number(), h: z.number() })
   .meta({ id: 'Box', description: 'A rectangle in 0-1 coordinates of a photo.' });
 
@@ -22,7 +34,12 @@ export const snapshotShotSchema = storedPhotoSchema
 const roomTypeSchema = z.enum(ROOM_TYPES).meta({ id: 'RoomType' });
 
 export const snapshotRoomSchema = z
-  .object({ id: idSchema, name: z.string(), type: roomTypeSchema, shots: z.array(snapshotShotSchema) })
+  .object({
+    id: idSchema,
+    name: z.string(),
+    type: roomTypeSchema,
+    shots: z.array(snapshotShotSchema).meta({ maxItems: MAX_SHOTS_PER_ROOM }),
+  })
   .meta({ id: 'SnapshotRoom' });
 
 const turnoverStatusSchema = z.enum(['retake', 'needs_review', 'in_progress', 'ready']).meta({ id: 'TurnoverStatus' });
@@ -124,16 +141,14 @@ export const listingQuerySchema = pageQuerySchema.extend({
 });
 export type ListingQuery = z.infer<typeof listingQuerySchema>;
 
-export const listingNameSchema = createTextSchema(1, 80);
-
 export const listingInputSchema = z.object({
-  name: listingNameSchema,
+  name: nameSchema,
   addressNote: createTextSchema(0, 300).nullish(),
   timezone: z.string().max(64).refine(isTimezoneName, 'Invalid timezone: expected an IANA name such as Europe/Madrid'),
 });
 export type ListingInput = z.infer<typeof listingInputSchema>;
 
-export const listingNamesSchema = z.object({ names: z.array(listingNameSchema).min(1).max(MAX_NAMES_PER_COPY) });
+export const listingNamesSchema = z.object({ names: z.array(nameSchema).min(1).max(MAX_NAMES_PER_COPY) });
 
 export const copyInputSchema = listingNamesSchema.refine(
   ({ names }) => new Set(names.map((name) => name.toLowerCase())).size === names.length,
@@ -141,7 +156,7 @@ export const copyInputSchema = listingNamesSchema.refine(
 );
 export type CopyInput = z.infer<typeof copyInputSchema>;
 
-export const roomInputSchema = z.object({ name: createTextSchema(1, 80), type: roomTypeSchema });
+export const roomInputSchema = z.object({ name: nameSchema, type: roomTypeSchema });
 export type RoomInput = z.infer<typeof roomInputSchema>;
 
 export const roomOrderSchema = z.object({ roomIds: z.array(idSchema).max(MAX_ROOMS_PER_LISTING) });

@@ -1,10 +1,12 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
+import { LIMITS } from '@/lib/api';
+
 import { createNameSchema } from '../name-schema';
 import { expandNameRange, parseNameList } from './copy-names';
 
-export const MAX_COPY_COUNT = 200;
+export const MAX_COPY_COUNT = LIMITS.copyListing.names.maxItems;
 export const COPY_MODES = ['single', 'range', 'list'] as const;
 
 /** The field that shows an error about the resulting names, by mode. */

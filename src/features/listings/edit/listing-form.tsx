@@ -7,15 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { ActionBar, Button, FormTextField, navigateBack, ScreenScrollView, showToast, useDiscardGuard } from '@/design';
-import { getErrorMessage, hasProblemCode, type ApiRequest, type Schemas } from '@/lib/api';
+import { getErrorMessage, hasProblemCode, LIMITS, type ApiRequest, type Schemas } from '@/lib/api';
 import { SubscriptionBanner, useIsReadOnly } from '@/lib/subscription';
 import { useServices } from '@/services';
 
 import { createNameSchema, MAX_NAME_LENGTH } from '../name-schema';
 import { DeleteListingButton } from './delete-listing-button';
 import { TimezoneField } from './timezone-field';
-
-const MAX_ADDRESS_NOTE_LENGTH = 300;
 
 /** Edits `listing`, or creates a listing if it is omitted. */
 export function ListingForm({ listing }: { listing?: Schemas['Listing'] }): ReactElement {
@@ -78,7 +76,7 @@ export function ListingForm({ listing }: { listing?: Schemas['Listing'] }): Reac
           label={t('listings.form.addressNote')}
           placeholder={t('listings.form.addressNotePlaceholder')}
           hint={t('listings.form.addressNoteHint')}
-          maxLength={MAX_ADDRESS_NOTE_LENGTH}
+          maxLength={LIMITS.createListing.addressNote.maxLength}
           hasCounter
           multiline
         />

@@ -3,13 +3,12 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField, showToast, Stack, Text } from '@/design';
+import { LIMITS } from '@/lib/api';
 
 import type { DecisionFormProps } from './decision';
 import { DecisionSheet } from './decision-sheet';
 import { PhotoChecklist, type PhotoOption } from './photo-checklist';
 import { useDecisionMutation } from './use-decision-mutation';
-
-const MAX_NOTE_LENGTH = 300;
 
 interface AcceptanceValues {
   note: string;
@@ -67,7 +66,7 @@ export function AcceptSheet({ decision, isOpen, onClose }: DecisionFormProps): R
         name="note"
         label={t('review.accept.note')}
         placeholder={t('review.accept.notePlaceholder')}
-        maxLength={MAX_NOTE_LENGTH}
+        maxLength={LIMITS.acceptRoomCheck.note.maxLength}
         hasCounter
         multiline
       />

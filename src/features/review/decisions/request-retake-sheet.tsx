@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { FormTextField, PickerField, showToast } from '@/design';
+import { LIMITS } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 
 import { AssigneePicker } from './assignee-picker';
@@ -13,7 +14,7 @@ import type { DecisionFormProps } from './decision';
 import { DecisionSheet } from './decision-sheet';
 import { useDecisionMutation } from './use-decision-mutation';
 
-const MAX_REASON_LENGTH = 300;
+const MAX_REASON_LENGTH = LIMITS.requestRetake.reason.maxLength;
 
 export function RequestRetakeSheet({ decision, isOpen, onClose }: DecisionFormProps): ReactElement {
   const { t } = useTranslation();

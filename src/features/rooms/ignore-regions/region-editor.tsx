@@ -18,7 +18,7 @@ import {
   useLayout,
   type Box,
 } from '@/design';
-import { getErrorMessage, useApiMutation, type Schemas } from '@/lib/api';
+import { getErrorMessage, LIMITS, useApiMutation, type Schemas } from '@/lib/api';
 import { useIsReadOnly } from '@/lib/subscription';
 
 import { RegionCanvas } from './region-canvas';
@@ -29,7 +29,7 @@ interface RegionEditorProps {
   shot: Schemas['SnapshotShot'];
 }
 
-const MAX_REGION_COUNT = 8;
+const MAX_REGION_COUNT = LIMITS.updateReferenceShot.ignoreRegions.maxItems;
 const DEFAULT_REGION = { x: 0.35, y: 0.35, w: 0.3, h: 0.3 };
 
 export function RegionEditor({ listingId, roomId, shot }: RegionEditorProps): ReactElement {

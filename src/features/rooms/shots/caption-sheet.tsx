@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Button, Callout, Chip, FormTextField, Row, Sheet } from '@/design';
-import { getErrorMessage, type Schemas } from '@/lib/api';
+import { getErrorMessage, LIMITS, type Schemas } from '@/lib/api';
 import { useQueuedReferenceShots } from '@/lib/upload-queue';
 
 interface CaptionSheetProps {
@@ -17,8 +17,6 @@ interface CaptionSheetProps {
   /** The sheet closes when a returned promise resolves, and shows the error if it rejects. */
   onSubmit: (caption: string) => unknown;
 }
-
-const MAX_CAPTION_LENGTH = 80;
 
 export function CaptionSheet({ room, caption, isOpen, onClose, onSubmit }: CaptionSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -58,7 +56,12 @@ export function CaptionSheet({ room, caption, isOpen, onClose, onSubmit }: Capti
         />
       }
     >
-      <FormTextField control={control} name="caption" label={t('rooms.caption.label')} maxLength={MAX_CAPTION_LENGTH} />
+      <FormTextField
+        control={control}
+        name="caption"
+        label={t('rooms.caption.label')}
+        maxLength={LIMITS.uploadReferenceShot.caption.maxLength}
+      />
       {suggestions.length > 0 && (
         <Row wrap>
           {suggestions.map((suggestion) => (

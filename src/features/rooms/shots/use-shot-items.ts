@@ -1,8 +1,8 @@
 import type { AnnotatedImage, PhotoSource } from '@/design';
-import type { Schemas } from '@/lib/api';
+import { LIMITS, type Schemas } from '@/lib/api';
 import { useQueuedReferenceShots, useReferenceSource } from '@/lib/upload-queue';
 
-export const MAX_SHOT_COUNT = 6;
+export const MAX_SHOT_COUNT = LIMITS.SnapshotRoom.shots.maxItems;
 
 export type ShotItem = AnnotatedImage & { id: string; previewSource: PhotoSource } & (
     { uploadState: 'done'; shot: Schemas['SnapshotShot'] } | { uploadState: 'queued' | 'failed' }

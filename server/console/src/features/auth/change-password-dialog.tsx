@@ -6,9 +6,10 @@ import { z } from 'zod';
 import { api } from '../../api/client.ts';
 import { readBody } from '../../api/http.ts';
 import { useCurrentUser } from '../../lib/current-user.ts';
-import { NEW_PASSWORD_HINT, newPasswordSchema, passwordSchema } from '../../lib/field-schemas.ts';
+import { newPasswordSchema, passwordSchema } from '../../lib/field-schemas.ts';
 import { FormDialog } from '../../ui/dialogs/form-dialog.tsx';
 import { PasswordField } from '../../ui/forms/password-field.tsx';
+import { NewPasswordField } from './new-password-field.tsx';
 import { UsernameHint } from './username-hint.tsx';
 
 const formSchema = z.object({ currentPassword: passwordSchema, newPassword: newPasswordSchema });
@@ -40,13 +41,7 @@ export default function ChangePasswordDialog({ onClose }: { onClose(): void }): 
         label="Current password"
         autoComplete="current-password"
       />
-      <PasswordField
-        control={form.control}
-        name="newPassword"
-        label="New password"
-        hint={NEW_PASSWORD_HINT}
-        autoComplete="new-password"
-      />
+      <NewPasswordField control={form.control} name="newPassword" label="New password" />
     </FormDialog>
   );
 }

@@ -7,14 +7,14 @@ import { toast } from 'sonner';
 import { z } from 'zod';
 import { getErrorMessage } from '../../api/error-messages.ts';
 import { publicApi, readBody } from '../../api/http.ts';
-import { NEW_PASSWORD_HINT, newPasswordSchema, resetCodeSchema } from '../../lib/field-schemas.ts';
+import { newPasswordSchema, resetCodeSchema } from '../../lib/field-schemas.ts';
 import { Button } from '../../ui/button.tsx';
 import { FormError } from '../../ui/forms/form-error.tsx';
 import { Form } from '../../ui/forms/form.tsx';
-import { PasswordField } from '../../ui/forms/password-field.tsx';
 import { SubmitButton } from '../../ui/forms/submit-button.tsx';
 import { TextField } from '../../ui/forms/text-field.tsx';
 import { PageHeader } from '../../ui/page-header.tsx';
+import { NewPasswordField } from './new-password-field.tsx';
 import { UsernameHint } from './username-hint.tsx';
 
 const formSchema = z.object({ code: resetCodeSchema, newPassword: newPasswordSchema });
@@ -54,13 +54,7 @@ export function EnterCodeForm({ email, onRequestCode }: EnterCodeFormProps): Rea
         autoComplete="one-time-code"
         autoFocus
       />
-      <PasswordField
-        control={form.control}
-        name="newPassword"
-        label="New password"
-        hint={NEW_PASSWORD_HINT}
-        autoComplete="new-password"
-      />
+      <NewPasswordField control={form.control} name="newPassword" label="New password" />
       <FormError />
       <div className="mt-2 grid gap-2">
         <SubmitButton>Save password</SubmitButton>

@@ -6,14 +6,14 @@ import { z } from 'zod';
 import { api } from '../../api/client.ts';
 import { readBody } from '../../api/http.ts';
 import { currentUserQueryOptions } from '../../api/queries.ts';
-import { NEW_PASSWORD_HINT, newPasswordSchema } from '../../lib/field-schemas.ts';
+import { newPasswordSchema } from '../../lib/field-schemas.ts';
 import { Button } from '../../ui/button.tsx';
 import { FormError } from '../../ui/forms/form-error.tsx';
 import { Form } from '../../ui/forms/form.tsx';
-import { PasswordField } from '../../ui/forms/password-field.tsx';
 import { SubmitButton } from '../../ui/forms/submit-button.tsx';
 import { PageHeader } from '../../ui/page-header.tsx';
 import { AuthFrame } from './auth-frame.tsx';
+import { NewPasswordField } from './new-password-field.tsx';
 import { requestSignOut } from './request-sign-out.ts';
 import { UsernameHint } from './username-hint.tsx';
 
@@ -36,14 +36,7 @@ export default function SetPasswordPage({ email }: { email: string }): ReactElem
       />
       <Form form={form} onSubmit={setPassword} fieldByErrorCode={{ password_unchanged: 'newPassword' }}>
         <UsernameHint email={email} />
-        <PasswordField
-          control={form.control}
-          name="newPassword"
-          label="New password"
-          hint={NEW_PASSWORD_HINT}
-          autoComplete="new-password"
-          autoFocus
-        />
+        <NewPasswordField control={form.control} name="newPassword" label="New password" autoFocus />
         <FormError />
         <SubmitButton className="mt-2">Save and continue</SubmitButton>
       </Form>

@@ -5,13 +5,13 @@ import { useNavigate } from 'react-router';
 import { z } from 'zod';
 import { publicApi, readBody } from '../../api/http.ts';
 import { startSession } from '../../api/session.ts';
-import { emailSchema, nameSchema, NEW_PASSWORD_HINT, newPasswordSchema } from '../../lib/field-schemas.ts';
+import { emailSchema, nameSchema, newPasswordSchema } from '../../lib/field-schemas.ts';
 import { FormError } from '../../ui/forms/form-error.tsx';
 import { Form } from '../../ui/forms/form.tsx';
-import { PasswordField } from '../../ui/forms/password-field.tsx';
 import { SubmitButton } from '../../ui/forms/submit-button.tsx';
 import { TextField } from '../../ui/forms/text-field.tsx';
 import { PageHeader } from '../../ui/page-header.tsx';
+import { NewPasswordField } from './new-password-field.tsx';
 
 const formSchema = z.object({
   organizationName: nameSchema,
@@ -48,13 +48,7 @@ export function SetupForm({ setupToken }: { setupToken: string }): ReactElement 
       />
       <TextField control={control} name="displayName" label="Your name" autoComplete="name" />
       <TextField control={control} name="email" label="Email" type="email" autoComplete="username" />
-      <PasswordField
-        control={control}
-        name="password"
-        label="Password"
-        hint={NEW_PASSWORD_HINT}
-        autoComplete="new-password"
-      />
+      <NewPasswordField control={control} name="password" label="Password" />
       <FormError />
       <SubmitButton className="mt-2">Create organization</SubmitButton>
     </Form>

@@ -1,13 +1,15 @@
 import { CircleAlert } from 'lucide-react';
 import type { ReactElement } from 'react';
+import { LIMITS } from '../../api/limits.generated.ts';
 import type { Schemas } from '../../api/types.ts';
+import { formatNumber } from '../../lib/format.ts';
 import { Badge } from '../../ui/badge.tsx';
 
 const FORMATTER_BY_CODE: Record<Schemas['UserImportErrorCode'], (value: string) => string> = {
   quote_invalid: () => 'A quotation mark is misplaced or isn’t closed.',
   cell_without_header: (value) => `“${value}” is in a column without a heading.`,
   name_missing: () => 'The name is missing.',
-  name_too_long: () => 'The name is longer than 80 characters.',
+  name_too_long: () => `The name is longer than ${LIMITS.createUser.displayName.maxLength} characters.`,
   email_missing: () => 'The email is missing.',
   email_invalid: (value) => `“${value}” isn’t an email address.`,
   email_duplicate: () => 'An earlier row has the same email.',
@@ -15,7 +17,8 @@ const FORMATTER_BY_CODE: Record<Schemas['UserImportErrorCode'], (value: string) 
   role_invalid: (value) => `“${value}” isn’t a role. Use Reporter, Manager or Administrator.`,
   language_invalid: (value) => `“${value}” isn’t available. Use English or Spanish.`,
   listing_not_found: (value) => `No listing is named “${value}”.`,
-  too_many_listings: () => 'More than 1,000 listings. Name fewer, or use “All”.',
+  too_many_listings: () =>
+    `More than ${formatNumber(LIMITS.createUser.listingIds.maxItems)} listings. Name fewer, or use “All”.`,
 };
 
 export function RowStatus({ errors }: { errors: Schemas['UserImportError'][] }): ReactElement {

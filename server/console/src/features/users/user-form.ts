@@ -1,9 +1,10 @@
 import { z } from 'zod';
+import { LIMITS } from '../../api/limits.generated.ts';
 import type { RequestBody, Schemas } from '../../api/types.ts';
 import { emailSchema, nameSchema } from '../../lib/field-schemas.ts';
 import { formatNumber } from '../../lib/format.ts';
 
-const MAX_LISTING_CHANGE_COUNT = 1000;
+const MAX_LISTING_CHANGE_COUNT = LIMITS.updateUser.addListingIds.maxItems;
 
 const userFieldsSchema = z.object({
   displayName: nameSchema,
