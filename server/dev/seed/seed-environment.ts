@@ -1,10 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { withUserTransaction, type AuthenticatedUser } from '../../src/db/database.ts';
 import type { RequestContext, WorkerDependencies } from '../../src/dependencies.ts';
-import { createBoss } from '../../src/jobs/job-queue.ts';
-import { runNextJob } from '../../src/jobs/job-runner.ts';
 import { createLogger } from '../../src/logger.ts';
-import { allJobs } from '../../src/modules/index.ts';
 import { normalizePhoto } from '../../src/modules/media/normalize-photo.ts';
 import type { UploadedPhoto } from '../../src/modules/media/schemas.ts';
 import { createFakeClock, type FakeClock } from '../fakes/fake-clock.ts';
@@ -43,14 +40,6 @@ export function runAsUser<Result>(
   operation: (context: RequestContext) => Promise<Result>,
 ): Promise<Result> {
   return withUserTransaction(environment.database, user, (tx) => operation({ ...environment, tx, user }));
-}
-
-export async function runQueuedJobs(environment: SeedEnvironment): Promise<void> {
-  const boss = createBoss(environment.database);
-  for (const job of allJobs) {
-    let hasRunJob = true;
-    while (hasRunJob) hasRunJob = await runNextJob(boss, environment, job, { ignoreStartAfter: true });
-  }
 }
 
 export async function loadPhoto(view: string, variant: PhotoVariant): Promise<UploadedPhoto> {
