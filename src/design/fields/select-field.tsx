@@ -37,6 +37,11 @@ export function SelectField<Value extends string>({
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
 
+  function selectOption(option: Option<Value>): void {
+    // On iOS, ModalSelector repeats this call after each dismissal, and passes the selected key in place of an option.
+    if (isOpen) onChange(option.value);
+  }
+
   // The header provides the backdrop because `backdropPressToClose` remounts the options on every render.
   return (
     <ModalSelector<Option<Value>>
@@ -60,7 +65,7 @@ export function SelectField<Value extends string>({
         </>
       }
       visible={isOpen}
-      onChange={(option) => onChange(option.value)}
+      onChange={selectOption}
       onModalClose={() => setIsOpen(false)}
       animationType="fade"
       listItemAccessible
