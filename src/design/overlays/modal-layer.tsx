@@ -1,4 +1,4 @@
-import { use, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -6,7 +6,7 @@ import { resolveConfirmRequest, useConfirmStore } from './confirm-action';
 import { ConfirmDialog } from './confirm-dialog';
 import { useToastStore } from './show-toast';
 import { Toast } from './toast';
-import { ModalDepthContext, useModalPresence } from './use-modal-presence';
+import { useModalPresence } from './use-modal-presence';
 
 interface ModalLayerProps {
   isOpen: boolean;
@@ -16,25 +16,41 @@ interface ModalLayerProps {
   children?: ReactNode;
 }
 
+const ParentModalContext = createContext({ depth: 0, isParentOpen: true });
+
 /** A transparent full-screen `Modal`. The topmost one also renders the confirmation dialog and the toast. */
-export function ModalLayer({ isOpen, onRequestClose, onClosed, children }: ModalLayerProps): ReactElement | null {
-  const depth = use(ModalDepthContext);
-  const { isVisible, isTopmost } = useModalPresence(isOpen, onClosed);
+export function ModalLayer(props: ModalLayerProps): ReactElement | null {
+  const { onRequestClose, onClosed, children } = props;
+  const { depth, isParentOpen } = use(ParentModalContext);
+  const isOpen = props.isOpen && isParentOpen;
+  const { isPresented, isTopmost, modalProps } = useModalPresence({ isOpen, depth, onClosed });
   const isActive = isOpen && isTopmost;
   const confirmRequest = useConfirmStore(({ request }) => (isActive ? request : null));
   const toastMessage = useToastStore(({ message }) => (isActive ? message : null));
-  if (!isVisible) return null;
+  if (!isPresented) return null;
 
   function requestClose(): void {
     if (confirmRequest) resolveConfirmRequest(false);
     else onRequestClose?.();
   }
 
+  // Without collapsable={false}, a change of aria-hidden or pointerEvents moves the native children to a new parent.
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={requestClose}>
+    <Modal
+      {...modalProps}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={requestClose}
+    >
       <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={requestClose}>
-        <View aria-hidden={confirmRequest !== null} style={[styles.fill, !isOpen && styles.closing]}>
-          <ModalDepthContext value={depth + 1}>{children}</ModalDepthContext>
+        <View
+          collapsable={false}
+          aria-hidden={confirmRequest !== null}
+          style={[styles.fill, !isOpen && styles.closing]}
+        >
+          <ParentModalContext value={{ depth: depth + 1, isParentOpen: isOpen }}>{children}</ParentModalContext>
         </View>
         {confirmRequest && <ConfirmDialog request={confirmRequest} />}
         {toastMessage && <Toast message={toastMessage} />}

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 
+import { pressButton } from '@tests/support/press-button';
 import { renderWithProviders } from '@tests/support/render-with-providers';
 
 import { Button } from '../controls/button';
@@ -74,4 +75,49 @@ it('shows a toast once while a sheet is open', async () => {
   act(() => showToast('Saved'));
 
   expect(screen.getAllByText('Saved')).toHaveLength(1);
+});
+
+it('dismisses a nested sheet before its parent', async () => {
+  const closedTitles: string[] = [];
+  function NestedSheets() {
+    const [isOpen, setIsOpen] = useState(true);
+    return (
+      <Sheet title="Parent" isOpen={isOpen} onClose={jest.fn()} onClosed={() => closedTitles.push('Parent')}>
+        <Sheet title="Nested" isOpen onClose={jest.fn()} onClosed={() => closedTitles.push('Nested')}>
+          <Button label="Close parent" onPress={() => setIsOpen(false)} />
+        </Sheet>
+      </Sheet>
+    );
+  }
+  await renderWithProviders(<NestedSheets />);
+
+  await pressButton('Close parent');
+
+  await waitFor(() => expect(closedTitles).toEqual(['Nested', 'Parent']));
+});
+
+describe('on iOS', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  async function startDismissal() {
+    await renderWithProviders(<SiblingSheets />);
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    screen.UNSAFE_getByType(Modal).props.onShow();
+    await pressButton('Next');
+    await waitFor(() => expect(screen.UNSAFE_getByType(Modal).props.visible).toBe(false));
+  }
+
+  it('does not present a sibling sheet before onDismiss', async () => {
+    await startDismissal();
+
+    expect(screen.queryByText('Second')).not.toBeOnTheScreen();
+  });
+
+  it('presents a sibling sheet after onDismiss', async () => {
+    await startDismissal();
+
+    await act(async () => screen.UNSAFE_getByType(Modal).props.onDismiss());
+
+    expect(screen.getByText('Second')).toBeOnTheScreen();
+  });
 });

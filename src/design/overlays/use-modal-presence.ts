@@ -1,16 +1,25 @@
-import { createContext, use, useEffect, useEffectEvent, useId, useState } from 'react';
+import { useEffect, useEffectEvent, useId, useRef, useState } from 'react';
+import { Platform, type ModalProps } from 'react-native';
 import { create } from 'zustand';
 
 import { durationMs } from '../theme/metrics';
 
-/** The number of `Modal` ancestors. */
-export const ModalDepthContext = createContext(0);
+interface ModalPresenceOptions {
+  isOpen: boolean;
+  /** The number of `Modal` ancestors. */
+  depth: number;
+  onClosed?: () => void;
+}
+
+interface ModalPresence {
+  /** Stays true for the exit animation and the native dismissal after `isOpen` becomes false. */
+  isPresented: boolean;
+  isTopmost: boolean;
+  modalProps: Pick<ModalProps, 'visible' | 'onShow' | 'onDismiss'>;
+}
 
 /** The ids of the presented modals; an id's index is its depth. */
 export const useModalStack = create<{ ids: string[] }>(() => ({ ids: [] }));
-
-// iOS dismisses a view controller asynchronously and ignores a presentation that starts before it has finished.
-const NATIVE_DISMISSAL_MS = 80;
 
 function pushModal(id: string, depth: number): void {
   useModalStack.setState(({ ids }) => ({ ids: ids.length === depth ? [...ids, id] : ids }));
@@ -21,37 +30,53 @@ function removeModal(id: string): void {
 }
 
 /**
- * Decides when a `Modal` is visible. iOS presents only one of several sibling modals, so a modal waits until its
- * siblings have closed. It stays visible for its exit animation after `isOpen` becomes false.
+ * Orders the presentation and dismissal of modals as iOS requires: it ignores a presentation until a sibling's
+ * dismissal has completed, and dismissing a parent before its nested modal dismisses only the nested one.
  */
-export function useModalPresence(isOpen: boolean, onClosed?: () => void): { isVisible: boolean; isTopmost: boolean } {
+export function useModalPresence({ isOpen, depth, onClosed }: ModalPresenceOptions): ModalPresence {
   const id = useId();
-  const depth = use(ModalDepthContext);
   const isPresented = useModalStack(({ ids }) => ids.includes(id));
   const isTopmost = useModalStack(({ ids }) => ids.at(-1) === id);
   const canPresent = useModalStack(({ ids }) => isOpen && ids.length === depth);
   const [isDismissing, setIsDismissing] = useState(false);
-  const notifyClosed = useEffectEvent(() => onClosed?.());
+  const isShown = useRef(false);
+
+  function handleShow(): void {
+    isShown.current = true;
+  }
+
+  function completeDismissal(): void {
+    isShown.current = false;
+    removeModal(id);
+    setIsDismissing(false);
+    onClosed?.();
+  }
+
+  const startDismissal = useEffectEvent(() => {
+    // Only iOS calls onDismiss, and only for a modal that it has shown.
+    if (Platform.OS === 'ios' && isShown.current) setIsDismissing(true);
+    else completeDismissal();
+  });
 
   useEffect(() => {
     if (canPresent) pushModal(id, depth);
   }, [canPresent, id, depth]);
 
   useEffect(() => {
-    if (isOpen || !isPresented) return;
-    const dismissTimer = setTimeout(() => setIsDismissing(true), durationMs.exit);
-    const removeTimer = setTimeout(() => {
-      removeModal(id);
-      notifyClosed();
-    }, durationMs.exit + NATIVE_DISMISSAL_MS);
-    return () => {
-      clearTimeout(dismissTimer);
-      clearTimeout(removeTimer);
-      setIsDismissing(false);
-    };
-  }, [isOpen, isPresented, id]);
+    if (isOpen || !isTopmost) return;
+    const timer = setTimeout(() => startDismissal(), durationMs.exit);
+    return () => clearTimeout(timer);
+  }, [isOpen, isTopmost]);
 
   useEffect(() => () => removeModal(id), [id]);
 
-  return { isVisible: isPresented && !isDismissing, isTopmost };
+  return {
+    isPresented,
+    isTopmost,
+    modalProps: {
+      visible: !isDismissing,
+      onShow: handleShow,
+      onDismiss: isDismissing ? completeDismissal : undefined,
+    },
+  };
 }
