@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Root } from '@/root';
 import { createBrowserServices } from './browser/browser-services';
 import { RetakePushButton } from './browser/retake-push-button';
-import { AirplaneModeSwitch } from './capture/airplane-mode-switch';
+import { AirplaneModeSwitch } from './browser/airplane-mode-switch';
 
 const services = createBrowserServices();
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { showToast } from '@/design';
 import { getErrorMessage, type ApiClient } from '@/lib/api';
 
-import { DevButton } from '../capture/dev-button';
+import { DevButton } from '../fakes/dev-button';
 import type { FakePushGateway } from '../fakes/fake-push-gateway';
 
 interface RetakePushButtonProps {

@@ -20,10 +20,14 @@ export interface CameraViewProps {
   onError: (error: Error) => void;
 }
 
+export type RotationDirection = 'clockwise' | 'counterclockwise';
+
 export interface CameraService {
   /** Fills its parent, whose aspect ratio must be 3:4 or 4:3 for the photo to match the preview. */
   CameraView: ComponentType<CameraViewProps>;
   getPermission(): Promise<CameraPermission>;
   requestPermission(): Promise<CameraPermission>;
   openSettings(): Promise<void>;
+  /** Reports the phone's rotation from portrait while it is held sideways. Returns a function that unsubscribes. */
+  subscribeToRotation(listener: (direction: RotationDirection) => void): () => void;
 }

@@ -14,7 +14,7 @@ export interface BackgroundTask {
   register(runTask: () => Promise<void>): Promise<void>;
 }
 
-export interface KeepAwake {
+interface KeepAwake {
   activate(): Promise<void>;
   deactivate(): Promise<void>;
 }

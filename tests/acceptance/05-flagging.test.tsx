@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import type { SampleKind } from '@dev/capture/sample-photos';
+import type { SampleKind } from '@dev/fakes/sample-photos';
 import { openNewListing, readInspection, startInspection } from '@tests/support/acceptance/capture-steps';
 import { pressButton } from '@tests/support/press-button';
 import { takePhotos } from '@tests/support/take-photos';

@@ -71,7 +71,7 @@ it('rejects a photo that is too dark', async () => {
   expect(onCapture).not.toHaveBeenCalled();
 });
 
-it('says so when a photo was not saved', async () => {
+it('shows an error when onCapture rejects', async () => {
   const { onCapture } = await renderCamera();
   onCapture.mockRejectedValue(new Error('EIO'));
 
@@ -119,6 +119,15 @@ it('asks for the phone to be turned, and rotates the overlay, for a landscape re
 
   expect(await screen.findByText('Turn your phone sideways')).toBeOnTheScreen();
   expect(screen.getByRole('img', { name: 'Reference overlay' })).toHaveStyle({ transform: [{ rotate: '90deg' }] });
+});
+
+it('reverses the rotation of the overlay when the phone is turned clockwise', async () => {
+  const { services } = await renderCamera({ width: 1024, height: 768 });
+  const overlay = await screen.findByRole('img', { name: 'Reference overlay' });
+
+  await act(async () => services.camera.setRotation('clockwise'));
+
+  expect(overlay).toHaveStyle({ transform: [{ rotate: '-90deg' }] });
 });
 
 it('restarts the preview after a camera failure', async () => {

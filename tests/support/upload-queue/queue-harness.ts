@@ -6,8 +6,8 @@ import { createApiClient, type Transport, type TransportRequest } from '@/lib/ap
 import { enqueueOperation } from '@/lib/upload-queue/entries';
 import { openQueue, type OpenQueue } from '@/lib/upload-queue/open-queue';
 import type { QueueServices, UploadQueue } from '@/lib/upload-queue/upload-queue';
-import { createFakeNetworkStatus, type FakeNetworkStatus } from '@dev/capture/fake-network-status';
-import { createFakePhotoFiles, type FakePhotoFiles } from '@dev/capture/fake-photo-files';
+import { createFakeNetworkStatus, type FakeNetworkStatus } from '@dev/fakes/fake-network-status';
+import { createFakePhotoFiles, type FakePhotoFiles } from '@dev/fakes/fake-photo-files';
 import { createFakeKeyValueStorage } from '@dev/fakes/fake-key-value-storage';
 
 import { BED_SHOT, BEDROOM, createSnapshotListing } from '../fixtures/capture';
@@ -28,7 +28,7 @@ export async function acknowledgeRequest({ path = {} }: TransportRequest): Promi
     : { id: path.photoId ?? path.problemReportId ?? path.shotId ?? path.inspectionId };
 }
 
-/** Never answers. Like axios, it rejects when the request is aborted. */
+/** Never responds. Like axios, it rejects when the request is aborted. */
 export function ignoreRequest({ signal }: TransportRequest): Promise<never> {
   return new Promise((_resolve, reject) => {
     if (signal?.aborted) reject(new ApiError('aborted'));

@@ -2,7 +2,7 @@ import { getMeanLuminance } from '@/services/mean-luminance';
 import type { ProcessedPhoto } from '@/services/photo-processor';
 
 import { createBrowserPhotoFiles } from './browser-photo-files';
-import { createFakeCaptureServices, type FakeCaptureServices } from './fake-capture-services';
+import { createFakeCaptureServices, type FakeCaptureServices } from '../fakes/fake-capture-services';
 
 const THUMBNAIL_SIZE = 64;
 // A phone needs at least this long for a photo, which is what absorbs a double tap.

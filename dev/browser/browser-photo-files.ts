@@ -1,4 +1,4 @@
-import { createFakePhotoFiles, type FakePhotoFiles } from './fake-photo-files';
+import { createFakePhotoFiles, type FakePhotoFiles } from '../fakes/fake-photo-files';
 
 const CACHE_NAME = 'photo-files';
 

@@ -1,8 +1,8 @@
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DevButton } from './dev-button';
-import type { FakeNetworkStatus } from './fake-network-status';
+import { DevButton } from '../fakes/dev-button';
+import type { FakeNetworkStatus } from '../fakes/fake-network-status';
 
 export function AirplaneModeSwitch({ network }: { network: FakeNetworkStatus }): ReactNode {
   const isAirplaneMode = useSyncExternalStore(network.subscribe, network.isAirplaneMode);

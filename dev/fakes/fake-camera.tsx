@@ -1,18 +1,20 @@
 import type { ReactNode } from 'react';
 import { createStore, useStore } from 'zustand';
 
-import type { CameraPermission, CameraService, CameraViewProps } from '@/services/camera';
+import type { CameraPermission, CameraService, CameraViewProps, RotationDirection } from '@/services/camera';
 
 import { FakeCameraView } from './fake-camera-view';
 import { getSamplePath, type SampleKind } from './sample-photos';
 
 export interface FakeCamera extends CameraService {
   setSample(kind: SampleKind): void;
+  setRotation(direction: RotationDirection): void;
   setPermission(status: CameraPermission['status']): void;
 }
 
 export function createFakeCamera(getSampleUri: (samplePath: string) => string): FakeCamera {
   const sampleStore = createStore<SampleKind>(() => 'clean');
+  const rotationStore = createStore<RotationDirection>(() => 'counterclockwise');
   let status: CameraPermission['status'] = 'granted';
 
   async function getPermission(): Promise<CameraPermission> {
@@ -49,6 +51,8 @@ export function createFakeCamera(getSampleUri: (samplePath: string) => string): 
     async openSettings() {
       status = 'granted';
     },
+    subscribeToRotation: (listener) => rotationStore.subscribe((direction) => listener(direction)),
+    setRotation: (direction) => rotationStore.setState(direction),
     setSample: (kind) => sampleStore.setState(kind),
     setPermission(nextStatus) {
       status = nextStatus;

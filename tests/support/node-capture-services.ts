@@ -7,8 +7,8 @@ import { decode } from 'jpeg-js';
 import { getMeanLuminance } from '@/services/mean-luminance';
 import type { ProcessedPhoto } from '@/services/photo-processor';
 
-import { createFakeCaptureServices, type FakeCaptureServices } from './fake-capture-services';
-import { createFakePhotoFiles } from './fake-photo-files';
+import { createFakeCaptureServices, type FakeCaptureServices } from '@dev/fakes/fake-capture-services';
+import { createFakePhotoFiles } from '@dev/fakes/fake-photo-files';
 
 const SAMPLE_DIRECTORY = path.join(__dirname, '../../server/dev/photos');
 const measuredPhotos = new Map<string, ProcessedPhoto>();
