@@ -52,3 +52,7 @@ it.each(['2027-01-09T10:30:00Z', '2027-01-10T09:30:00Z'])(
     expect(getLocalDate(new Date(timestamp), 'Pacific/Honolulu')).toBe('2027-01-09');
   },
 );
+
+it("appends the phone's timezone to a time whose timezone is unknown", () => {
+  expect(createTestFormatter().formatTime('2027-01-09T16:42:00Z', 'Europe/Unknown')).toMatch(/^\d+:\d\d\s[AP]M\s\S+$/);
+});
