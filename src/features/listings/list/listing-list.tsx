@@ -7,11 +7,11 @@ import { UnsentPhotosCallout } from '@/features/uploads/unsent-photos-callout';
 import type { Schemas } from '@/lib/api';
 import { SubscriptionBanner } from '@/lib/subscription';
 import { QueryFallback } from '@/lib/ui/query-fallback';
+import { StaleDataCallout } from '@/lib/ui/stale-data-callout';
 import { InspectionBadge } from '@/lib/ui/status-badges';
-import { useDebouncedValue } from '@/lib/ui/use-debounced-value';
+import { useSearch } from '@/lib/ui/use-search';
 import { useLocalInspections } from '@/lib/upload-queue';
 
-import { ConnectionCallout } from '../connection-callout';
 import { Greeting } from './greeting';
 import { ListingRow } from './listing-row';
 import { NoListingsState } from './no-listings-state';
@@ -29,10 +29,12 @@ const WAITING_ROW_PROPS = { badge: <InspectionBadge status="waiting_to_upload" /
 
 export function ListingList({ selectedListingId, onSelect }: ListingListProps): ReactElement {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
+  const { searchText, setSearchText, search } = useSearch();
   const [turnoverStatus, setTurnoverStatus] = useState<Schemas['TurnoverStatus']>();
-  const search = useDebouncedValue(searchText.trim()) || undefined;
-  const { items, isStored, query, totalCounts, searchCounts, refetch } = useListingItems(search, turnoverStatus);
+  const { items, isStored, isLoadingMore, query, totalCounts, searchCounts, refetch } = useListingItems(
+    search,
+    turnoverStatus,
+  );
   const retakeCount = useOpenRetakeCount({ enabled: true });
   const waitingListingIds = useLocalInspections()
     .filter(({ status }) => status === 'waiting_to_upload')
@@ -68,7 +70,7 @@ export function ListingList({ selectedListingId, onSelect }: ListingListProps): 
         <>
           <Greeting counts={totalCounts} retakeCount={retakeCount} />
           <SubscriptionBanner />
-          {items.length > 0 && <ConnectionCallout query={queryState} isStored={isStored} />}
+          {items.length > 0 && <StaleDataCallout query={queryState} isStored={isStored} />}
           <UnsentPhotosCallout />
           <PendingWorkCard retakeCount={retakeCount} />
           {hasFilters && (
@@ -82,7 +84,7 @@ export function ListingList({ selectedListingId, onSelect }: ListingListProps): 
       empty={renderEmptyState()}
       onRefresh={refetch}
       onEndReached={query.loadMore}
-      isLoadingMore={query.isFetchingNextPage}
+      isLoadingMore={isLoadingMore}
     />
   );
 }

@@ -1,23 +1,25 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 
 import { useApiPages, useApiQuery, type Schemas } from '@/lib/api';
 import { matchesSearch } from '@/lib/ui/matches-search';
+import { useRefetchOnFocus } from '@/lib/ui/use-refetch-on-focus';
 import { useStoredListings, type StoredListing } from '@/lib/upload-queue';
+
+import { usePollInterval } from '../use-poll-interval';
 
 export type ListingItem = Schemas['ListingSummary'] | StoredListing;
 
 interface ListingItems {
   items: ListingItem[];
-  /** Whether `items` are the listings stored on this phone, because the server's could not be loaded. */
+  /** Whether `items` are the listings stored on this phone, because the server's have not loaded. */
   isStored: boolean;
+  /** Whether a request in flight can add to `items`. */
+  isLoadingMore: boolean;
   query: ReturnType<typeof useApiPages<'listListings'>>;
   totalCounts: Schemas['ListingCounts'] | undefined;
   searchCounts: Schemas['ListingCounts'] | undefined;
   refetch: () => Promise<unknown>;
 }
-
-const POLL_INTERVAL_MS = 20_000;
 
 /** Unlike `isError`, this stays true while a refetch is in flight. */
 function hasOnlyFailed(query: { errorUpdateCount: number; dataUpdatedAt: number }): boolean {
@@ -28,7 +30,7 @@ export function useListingItems(
   search: string | undefined,
   turnoverStatus: Schemas['TurnoverStatus'] | undefined,
 ): ListingItems {
-  const refetchInterval = useIsFocused() && POLL_INTERVAL_MS;
+  const refetchInterval = usePollInterval();
   const query = useApiPages('listListings', { query: { search, turnoverStatus } }, { refetchInterval });
   const totalCountsQuery = useApiQuery('countListings', { query: {} }, { refetchInterval });
   const searchCountsQuery = useApiQuery(
@@ -37,14 +39,21 @@ export function useListingItems(
     { refetchInterval, placeholderData: keepPreviousData },
   );
   const storedListings = useStoredListings();
+  useRefetchOnFocus(query);
+  useRefetchOnFocus(totalCountsQuery);
+  useRefetchOnFocus(searchCountsQuery);
 
-  // Stored listings have no turnover status, so they cannot answer a status filter.
+  const storedMatches = storedListings.filter(({ name }) => matchesSearch(name, search ?? ''));
   const isUnavailable = query.dataUpdatedAt === 0 && (hasOnlyFailed(query) || hasOnlyFailed(totalCountsQuery));
-  const isStored = isUnavailable && storedListings.length > 0 && turnoverStatus === undefined;
+  // On a stalled connection the request fails only at its timeout, so stored listings do not wait for the failure.
+  const needsStoredListings = isUnavailable ? storedListings.length > 0 : query.isPending && storedMatches.length > 0;
+  // Stored listings have no turnover status, so a status filter cannot apply to them.
+  const isStored = needsStoredListings && turnoverStatus === undefined;
 
   return {
-    items: isStored ? storedListings.filter(({ name }) => matchesSearch(name, search ?? '')) : query.items,
+    items: isStored ? storedMatches : query.items,
     isStored,
+    isLoadingMore: isStored ? !isUnavailable : query.isFetchingNextPage,
     query,
     totalCounts: totalCountsQuery.data,
     searchCounts: searchCountsQuery.data,
