@@ -58,7 +58,7 @@ export { FindingBox } from './photos/finding-box';
 export { FindingMarker } from './photos/finding-marker';
 export { Photo, type PhotoProps, type PhotoSource } from './photos/photo';
 export { PhotoViewer } from './photos/photo-viewer';
-export { useElementSize } from './photos/use-element-size';
+export { useElementSize } from './layout/use-element-size';
 export { ZoomView } from './photos/zoom-view';
 
 export { ActionBar } from './screen/action-bar';

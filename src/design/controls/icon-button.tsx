@@ -10,13 +10,14 @@ interface IconButtonProps {
   icon: IconComponent;
   label: string;
   onPress: () => void;
-  /** `overlay` is for a button on top of a photo. */
+  /** `overlay` is for a button on top of a photo, and `active` for a toggle that is on. */
   variant?: keyof typeof ICON_PROPS;
   disabled?: boolean;
 }
 
 const ICON_PROPS = {
   plain: { size: 24, color: 'text' },
+  active: { size: 24, color: 'black' },
   filled: { size: 22, color: 'text' },
   overlay: { size: 18, color: 'white' },
 } as const;
@@ -48,6 +49,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.pill,
   },
   plain: { backgroundColor: colors.transparent },
+  active: { backgroundColor: colors.warningFill },
   filled: { backgroundColor: colors.fill },
   overlay: { width: 30, height: 30, backgroundColor: colors.photoOverlay },
   disabled: { opacity: 0.35 },

@@ -3,7 +3,7 @@ import { View, type ViewProps } from 'react-native';
 
 import { Text } from '../content/text';
 import { createStyles } from '../theme/create-styles';
-import { radius, spacing } from '../theme/metrics';
+import { MIN_TOUCH_SIZE, radius, spacing } from '../theme/metrics';
 import { SurfaceContext } from './surface';
 
 interface CardProps extends ViewProps {
@@ -56,5 +56,5 @@ const useStyles = createStyles(({ colors }) => ({
   rowsHeader: { paddingHorizontal: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.xs },
   headerText: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   // The negative margin keeps a 44-point touch target from increasing the header's height.
-  action: { justifyContent: 'center', minHeight: 44, marginVertical: -10 },
+  action: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE, marginVertical: -10 },
 }));

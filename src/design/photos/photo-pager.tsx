@@ -15,7 +15,7 @@ import { useFadeIn } from '../overlays/use-fade-in';
 import { createStyles } from '../theme/create-styles';
 import { MIN_TOUCH_SIZE, spacing } from '../theme/metrics';
 import { AnnotatedPhoto, type AnnotatedImage } from './annotated-photo';
-import { useElementSize } from './use-element-size';
+import { useElementSize } from '../layout/use-element-size';
 import { ZoomView } from './zoom-view';
 
 interface PhotoPagerProps {

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useElementSize } from './use-element-size';
+import { useElementSize } from '../layout/use-element-size';
 
 interface ZoomViewProps {
   children: ReactNode;

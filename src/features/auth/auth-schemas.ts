@@ -1,9 +1,10 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
+import { LIMITS } from '@/lib/api';
 
-export const MIN_PASSWORD_LENGTH = 8;
-const MAX_PASSWORD_LENGTH = 128;
-export const RESET_CODE_LENGTH = 8;
+export const MIN_PASSWORD_LENGTH = LIMITS.changePassword.newPassword.minLength;
+const MAX_PASSWORD_LENGTH = LIMITS.changePassword.newPassword.maxLength;
+const RESET_CODE_LENGTH = LIMITS.resetPassword.code.maxLength;
 
 export function createEmailSchema(t: TFunction): z.ZodType<string, string> {
   return z

@@ -7,7 +7,7 @@ import { submitCredentials } from '@tests/support/session-actions';
 
 const credentials = { email: 'dana@example.com', password: 'correct horse' };
 
-it('tells a person without an account whom to ask', async () => {
+it('shows the administrator hint in place of a sign-up link', async () => {
   await renderApp({ user: null });
 
   expect(await screen.findByText('Ask your administrator for an account.')).toBeOnTheScreen();
@@ -59,7 +59,7 @@ it('signs in on retry after the server was unreachable', async () => {
   await waitFor(() => expect(getPathname()).toBe('/'));
 });
 
-it('says that a temporary password has expired', async () => {
+it('shows an error for an expired temporary password', async () => {
   await renderApp({
     user: null,
     api: { signIn: () => Promise.reject(createProblemError(401, 'temporary_password_expired')) },
@@ -70,7 +70,7 @@ it('says that a temporary password has expired', async () => {
   expect(await screen.findByText(/Your temporary password has expired/)).toBeOnTheScreen();
 });
 
-it('carries the typed email to the password reset', async () => {
+it('passes the typed email to the password reset', async () => {
   await renderApp({ user: null });
   fireEvent.changeText(await screen.findByLabelText('Email'), 'dana+hotel@example.com');
 

@@ -1,15 +1,15 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import CameraOff from 'lucide-react-native/icons/camera-off';
+import Flashlight from 'lucide-react-native/icons/flashlight';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DarkTheme, EmptyState, Screen, useAnnouncement } from '@/design';
+import { DarkTheme, EmptyState, IconButton, Screen, useAnnouncement } from '@/design';
 import { useServices } from '@/services';
 
 import { CameraHeader, type CameraHeaderProps } from './camera-header';
 import { PermissionPrompt } from './permission-prompt';
-import { TorchButton } from './torch-button';
 import { useCameraPermission } from './use-camera-permission';
 import { Viewfinder, type ShotProps } from './viewfinder';
 
@@ -45,7 +45,16 @@ export function Camera({ title, subtitle, segments, onClose, ...shot }: CameraHe
           subtitle={subtitle}
           segments={segments}
           onClose={onClose}
-          action={isActive && <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}
+          action={
+            isActive && (
+              <IconButton
+                icon={Flashlight}
+                variant={isTorchOn ? 'active' : 'plain'}
+                label={t(isTorchOn ? 'camera.turnTorchOff' : 'camera.turnTorchOn')}
+                onPress={() => setIsTorchOn(!isTorchOn)}
+              />
+            )
+          }
         />
         {isActive && <Viewfinder {...shot} isTorchOn={isTorchOn} onError={(error) => void handleError(error)} />}
         {isGranted && hasFailed && (

@@ -8,18 +8,23 @@ import { createStyles, Icon, radius, Row, spacing, Text, useAnnouncement } from 
 
 import type { CaptureError } from './use-shutter';
 
-const ERROR_ICONS = { tooDark: Lightbulb, storageFull: HardDrive, captureFailed: TriangleAlert };
+const BANNER_CONTENT = {
+  tooDark: { icon: Lightbulb, messageKey: 'errors.codes.photo_too_dark' },
+  storageFull: { icon: HardDrive, messageKey: 'camera.errors.storageFull' },
+  captureFailed: { icon: TriangleAlert, messageKey: 'camera.errors.captureFailed' },
+} as const;
 
 /** Has a solid fill, because a tinted callout is easy to miss over a dark preview. */
 export function CaptureErrorBanner({ error }: { error: CaptureError }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const message = t(`camera.errors.${error}`);
+  const { icon, messageKey } = BANNER_CONTENT[error];
+  const message = t(messageKey);
   useAnnouncement(message);
 
   return (
     <Row accessible role="alert" style={styles.banner}>
-      <Icon icon={ERROR_ICONS[error]} color="white" />
+      <Icon icon={icon} color="white" />
       <Text weight="bold" color="white" style={styles.message}>
         {message}
       </Text>

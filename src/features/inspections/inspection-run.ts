@@ -2,7 +2,7 @@
 import type { Schemas } from '@/lib/api';
 import { isFailed, type InspectionRecord, type QueueEntry, type UploadState } from '@/lib/upload-queue';
 
-export interface RunPhoto {
+interface RunPhoto {
   uploadState: UploadState;
   /** Set until the server acknowledges the photo. */
   localUri?: string;

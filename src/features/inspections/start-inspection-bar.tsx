@@ -50,7 +50,7 @@ export function StartInspectionBar({ listing }: StartInspectionBarProps): ReactE
   function handlePress(): void {
     if (isReadOnly) showToast(t('inspections.start.readOnly'), 'critical');
     else if (ownInspection) openRun(ownInspection.id);
-    else if (!listing.isReferenceSetComplete) showToast(t('inspections.start.incomplete'), 'critical');
+    else if (!listing.isReferenceSetComplete) showToast(t('errors.codes.references_incomplete'), 'critical');
     else runAction(startNewInspection);
   }
 

@@ -1,7 +1,7 @@
 import type { LocalPhoto } from '@/services/photo-processor';
 
 import type { NamedEntity, Operation, QueueEntry } from './records';
-import { toSnapshotListing } from './snapshots/stored-listings';
+import { toSnapshotListing } from './snapshot-listing';
 import { getPhotoPath } from './storage/file-paths';
 import { deleteRecord, saveRecord } from './storage/record-storage';
 import type { UploadQueue } from './upload-queue';

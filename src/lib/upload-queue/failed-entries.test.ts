@@ -66,7 +66,7 @@ it('deletes a failed photo once a newer photo of its shot is acknowledged', asyn
   expect(queue.store.getState().entries).toEqual([]);
 });
 
-it('withdraws the submission when a failed photo is removed', async () => {
+it('removes the submission when a failed photo is removed', async () => {
   const { queue, entry, server } = await createFailedEntry();
   await enqueueSubmission(queue);
 
@@ -77,7 +77,7 @@ it('withdraws the submission when a failed photo is removed', async () => {
   expect(server).not.toHaveBeenCalled();
 });
 
-it('holds the photos of an inspection whose start failed', async () => {
+it('does not send the photos of an inspection whose start failed', async () => {
   const { queue, entry, server } = await createFailedEntry((queue) => startInspection(queue, createSnapshotListing()));
 
   await enqueuePhoto(queue, { inspectionId: entry.inspectionId });

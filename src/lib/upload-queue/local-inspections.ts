@@ -1,5 +1,3 @@
-import type { Schemas } from '@/lib/api';
-
 import type { InspectionRecord, QueueEntry, Records } from './records';
 
 /** Idempotent, because a termination can leave an entry queued after it was applied to the stored record. */
@@ -47,8 +45,4 @@ export function getLocalInspections({
     if (inspection) inspectionsById.set(inspection.id, inspection);
   }
   return [...inspectionsById.values()];
-}
-
-export function getShots({ rooms }: Schemas['Listing']['snapshot']): Schemas['SnapshotShot'][] {
-  return rooms.flatMap((room) => room.shots);
 }

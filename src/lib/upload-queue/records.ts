@@ -42,7 +42,7 @@ export type Operation =
     };
 
 export type QueueEntry = Operation & {
-  /** Also the id of the photo, report or shot that the operation creates, which makes a repeat harmless. */
+  /** Also the id of the photo, report or shot that the operation creates, which makes the request idempotent. */
   id: string;
   /** Orders the entries. The clock cannot, because the user can change it. */
   sequence: number;
@@ -71,7 +71,7 @@ export interface StoredListing extends SnapshotListing {
   lastUsedAt: string;
 }
 
-export type StoredRetake = Schemas['RetakeRequest'] & { lastUsedAt: string };
+type StoredRetake = Schemas['RetakeRequest'] & { lastUsedAt: string };
 
 export interface RecordTypes {
   entries: QueueEntry;

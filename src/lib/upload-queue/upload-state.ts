@@ -10,7 +10,7 @@ export function isFailed(entry: QueueEntry): boolean {
   return entry.refusalCount >= MAX_REFUSAL_COUNT;
 }
 
-/** A start or a discard holds nothing that the user would miss. */
+/** False for `startInspection` and `discardInspection`, which contain no user input. */
 export function hasUserWork({ type }: QueueEntry): boolean {
   return type !== 'startInspection' && type !== 'discardInspection';
 }

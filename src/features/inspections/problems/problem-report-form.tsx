@@ -20,6 +20,7 @@ import {
   useDiscardGuard,
 } from '@/design';
 import { useQueueAction } from '@/features/uploads/use-queue-action';
+import { LIMITS } from '@/lib/api';
 import { enqueueOperation, useUploadQueue, type ProblemKind } from '@/lib/upload-queue';
 import type { LocalPhoto } from '@/services/photo-processor';
 
@@ -27,8 +28,6 @@ import type { InspectionRun, RunRoom } from '../inspection-run';
 import { ProblemCamera } from './problem-camera';
 import { PROBLEM_KIND_STYLES, PROBLEM_KINDS } from './problem-kinds';
 import { ProblemPhotoField } from './problem-photo-field';
-
-const MAX_NOTE_LENGTH = 500;
 
 interface ProblemValues {
   kind: ProblemKind;
@@ -110,7 +109,7 @@ export function ProblemReportForm({ run, room }: { run: InspectionRun; room: Run
           name="note"
           label={t('inspections.problem.details')}
           placeholder={t(`inspections.problem.examples.${kindField.value}`)}
-          maxLength={MAX_NOTE_LENGTH}
+          maxLength={LIMITS.createProblemReport.note.maxLength}
           hasCounter
           multiline
         />

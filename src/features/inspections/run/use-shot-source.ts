@@ -1,11 +1,11 @@
-import type { PhotoProps } from '@/design';
+import type { PhotoSource } from '@/design';
 import { useMediaSource, type MediaSize } from '@/lib/media';
 import { useReferenceSource } from '@/lib/upload-queue';
 
 import type { RunShot } from '../inspection-run';
 
 /** Returns a function that gives a shot's latest photo, or its reference while it has none. */
-export function useShotSource(): (shot: RunShot, size: MediaSize) => PhotoProps['source'] {
+export function useShotSource(): (shot: RunShot, size: MediaSize) => PhotoSource {
   const getMediaSource = useMediaSource();
   const getReferenceSource = useReferenceSource();
 

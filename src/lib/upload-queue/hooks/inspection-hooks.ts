@@ -1,7 +1,8 @@
 import type { Schemas } from '@/lib/api';
 
-import { getLocalInspections, getShots } from '../local-inspections';
+import { getLocalInspections } from '../local-inspections';
 import type { InspectionRecord, QueueEntry } from '../records';
+import { getShots } from '../snapshot-listing';
 import { storeInspection } from '../snapshots/stored-inspections';
 import { useQueueState } from './upload-queue-provider';
 import { useStoreEffect } from './use-store-effect';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import type { PhotoProps } from '@/design';
+import type { PhotoSource } from '@/design';
 import { useMediaSource, type MediaSize } from '@/lib/media';
 
-import { getShots } from '../local-inspections';
 import type { SnapshotListing, StoredListing } from '../records';
+import { getShots } from '../snapshot-listing';
 import { downloadReferences } from '../snapshots/reference-photos';
 import { storeListing } from '../snapshots/stored-listings';
 import { getReferencePath } from '../storage/file-paths';
@@ -51,7 +51,7 @@ export function useOfflineSave(listing: SnapshotListing): OfflineSave {
 }
 
 /** Returns a function that builds a reference photo's source: the file on the phone if present, else the server's. */
-export function useReferenceSource(): (mediaKey: string, size: MediaSize) => NonNullable<PhotoProps['source']> {
+export function useReferenceSource(): (mediaKey: string, size: MediaSize) => PhotoSource {
   const queue = useUploadQueue();
   const storedMediaKeys = useQueueState((state) => state.storedMediaKeys);
   const getMediaSource = useMediaSource();

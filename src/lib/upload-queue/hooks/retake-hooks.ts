@@ -1,6 +1,11 @@
 import type { Schemas } from '@/lib/api';
 
-import { deleteClosedRetakes, getRemainingShots, getRetakeEntries, storeRetakes } from '../snapshots/stored-retakes';
+import {
+  deleteClosedRetakes,
+  getRemainingRetakeShots,
+  getRetakeEntries,
+  storeRetakes,
+} from '../snapshots/stored-retakes';
 import type { UploadQueue } from '../upload-queue';
 import { useQueueState } from './upload-queue-provider';
 import { useStoreEffect } from './use-store-effect';
@@ -41,7 +46,7 @@ export function useStoredRetakes(): RetakeRequest[] {
 export function useRetakeProgress(retake: RetakeRequest): RetakeProgress {
   const entries = useQueueState((state) => state.entries);
   const retakes = useQueueState((state) => state.retakes);
-  const remainingShots = getRemainingShots({ entries, retakes }, retake);
+  const remainingShots = getRemainingRetakeShots({ entries, retakes }, retake);
 
   return {
     nextShot: remainingShots[0],

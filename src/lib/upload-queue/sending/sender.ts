@@ -45,7 +45,7 @@ export function startSender(queue: UploadQueue): Sender {
     const attempt = sendEntry(queue, entry, controller).then((outcome) => {
       controllersByGroupId.delete(groupId);
       attempts.delete(attempt);
-      // An attempt that a restart aborted earns no backoff.
+      // An attempt that a restart aborted does not increase the backoff.
       if (restartCount === initialRestartCount) scheduleGroup(groupId, outcome);
       sendDueEntries();
     });

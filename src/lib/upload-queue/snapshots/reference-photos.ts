@@ -1,7 +1,8 @@
 import type { Schemas } from '@/lib/api';
 
-import { getLocalInspections, getShots } from '../local-inspections';
+import { getLocalInspections } from '../local-inspections';
 import { reportUnexpectedError } from '../report-error';
+import { getShots } from '../snapshot-listing';
 import { getReferencePath } from '../storage/file-paths';
 import type { QueueState, UploadQueue } from '../upload-queue';
 

@@ -2,10 +2,10 @@ import type { Schemas } from '@/lib/api';
 
 import { enqueueOperation } from '../entries';
 import type { InspectionRecord, SnapshotListing } from '../records';
+import { toSnapshotListing } from '../snapshot-listing';
 import { saveRecord } from '../storage/record-storage';
 import type { UploadQueue } from '../upload-queue';
 import { prefetchReferences } from './reference-photos';
-import { toSnapshotListing } from './stored-listings';
 
 /** Resolves with the id of the new inspection, which is pinned to `listing.snapshot`. */
 export async function startInspection(queue: UploadQueue, listing: SnapshotListing): Promise<string> {

@@ -1,15 +1,10 @@
 import { isAccessError } from '@/lib/api';
 
 import type { SnapshotListing, StoredListing } from '../records';
+import { toSnapshotListing } from '../snapshot-listing';
 import { deleteRecord, saveRecord } from '../storage/record-storage';
 import type { UploadQueue } from '../upload-queue';
 import { deleteUnusedReferences } from './reference-photos';
-
-/** Omits the rest of an API listing, which capture does not need. Its address note can hold door codes. */
-export function toSnapshotListing(listing: SnapshotListing): SnapshotListing {
-  const { id, name, timezone, snapshot, isReferenceSetComplete } = listing;
-  return { id, name, timezone, snapshot, isReferenceSetComplete };
-}
 
 function saveListing(queue: UploadQueue, listing: SnapshotListing, isSavedOffline: boolean): Promise<void> {
   const lastUsedAt = new Date().toISOString();

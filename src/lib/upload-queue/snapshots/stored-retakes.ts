@@ -38,7 +38,7 @@ export function getRetakeEntries(entries: QueueEntry[], retakeRequestId: string)
     .filter((entry) => entry.retakeRequestId === retakeRequestId);
 }
 
-export function getRemainingShots(
+export function getRemainingRetakeShots(
   { entries, retakes }: Pick<Records, 'entries' | 'retakes'>,
   retake: RetakeRequest,
 ): Schemas['SnapshotShot'][] {

@@ -25,7 +25,7 @@ export async function listRecordIds({ userId, services }: QueueOwner, collection
   return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
 }
 
-/** An unreadable record is reported and left in storage. It does not hold up the others. */
+/** An unreadable record is reported and left in storage. The other records still load. */
 export async function loadRecords(owner: QueueOwner): Promise<Records> {
   const { userId, services } = owner;
 

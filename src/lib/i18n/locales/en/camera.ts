@@ -18,7 +18,6 @@ export const camera = {
     problem: 'Get close enough to show the problem',
   },
   errors: {
-    tooDark: 'Too dark — turn on lights',
     storageFull: "This phone's storage is full, so the photo was not saved. Free up space and take it again.",
     captureFailed: 'The photo was not saved. Take it again.',
   },

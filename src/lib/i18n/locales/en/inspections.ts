@@ -4,7 +4,6 @@ export const inspections = {
   start: {
     start: 'Start inspection',
     resume: 'Resume inspection',
-    incomplete: 'Reference set incomplete — ask a manager.',
     readOnly: "Inspections can't be run while the subscription is canceled. Contact your administrator.",
     colleagueTitle: 'Already being inspected',
     colleagueMessage: '{{name}} has an inspection in progress here. You can still start your own.',

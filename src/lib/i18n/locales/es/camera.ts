@@ -20,7 +20,6 @@ export const camera: Translation<'camera'> = {
     problem: 'Acércate para que se vea el problema',
   },
   errors: {
-    tooDark: 'Muy oscuro: enciende las luces',
     storageFull: 'El teléfono no tiene espacio y la foto no se guardó. Libera espacio y tómala otra vez.',
     captureFailed: 'La foto no se guardó. Tómala otra vez.',
   },

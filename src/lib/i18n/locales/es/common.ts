@@ -6,7 +6,7 @@ export const common: Translation<'common'> = {
   retry: 'Reintentar',
   save: 'Guardar',
   formerStaff: 'Antiguo personal',
-  deletedSuffix: '(eliminado)',
+  deletedSuffix: '(eliminada)',
   roles: { admin: 'Administrador', manager: 'Gerente', reporter: 'Inspector' },
   tabs: {
     listings: 'Unidades',
@@ -24,6 +24,13 @@ export const common: Translation<'common'> = {
     todayInSentence: 'hoy',
     yesterdayInSentence: 'ayer',
     dateInSentence: 'el {{date}}',
+  },
+  staleData: {
+    offlineTitle: 'Sin conexión con el servidor.',
+    errorTitle: 'No se pudo actualizar.',
+    stored: 'Se muestra lo guardado en este teléfono.',
+    outdated: 'Puede que esto no esté al día.',
+    retry: 'Reintentar',
   },
   subscription: {
     pastDueTitle: 'Hay un pago vencido.',

@@ -6,7 +6,6 @@ export const inspections: Translation<'inspections'> = {
   start: {
     start: 'Iniciar inspección',
     resume: 'Continuar inspección',
-    incomplete: 'Faltan fotos de referencia: avisa a un gerente.',
     readOnly: 'No se puede inspeccionar con la suscripción cancelada. Contacta a tu administrador.',
     colleagueTitle: 'Ya hay una inspección en curso',
     colleagueMessage: '{{name}} está inspeccionando esta unidad. Aun así puedes iniciar la tuya.',
