@@ -1,7 +1,7 @@
 import { pipeline } from 'node:stream/promises';
-import { TZDate } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz';
+import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { lightFormat } from 'date-fns/lightFormat';
 import Papa from 'papaparse';
 import { withUserTransaction, type AuthenticatedUser, type Database } from '../../../db/database.ts';
 import type { RequestContext } from '../../../dependencies.ts';
@@ -20,8 +20,9 @@ const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 
 type CsvRow = (string | number | null)[];
 
+/** Returns `yyyy-MM-dd HH:mm`. Formatting a TZDate instead would double the duration of an export. */
 function formatLocalTime(time: Date | null, timezone: string): string | null {
-  return time && lightFormat(new TZDate(time, timezone), 'yyyy-MM-dd HH:mm');
+  return time && addMinutes(time, tzOffset(timezone, time)).toISOString().slice(0, 16).replace('T', ' ');
 }
 
 function convertToCsvRow(inspection: InspectionSummary): CsvRow {
