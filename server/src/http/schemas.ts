@@ -25,5 +25,8 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
     );
 }
 
+/** The name of a person, organization, listing or room. */
+export const nameSchema = createTextSchema(1, 80);
+
 export const personSchema = z.object({ id: idSchema, displayName: z.string() }).meta({ id: 'Person' });
 export type Person = z.infer<typeof personSchema>;

@@ -20,6 +20,7 @@ import { applicationRole, definePolicies, hasManagerRole, isInScope, isManagerIn
 import { referenceSnapshots, rooms } from './references.ts';
 
 export const INSPECTION_STATUSES = ['in_progress', 'submitted', 'needs_retake', 'approved'] as const;
+export const UNDER_REVIEW_STATUSES: InspectionStatus[] = ['submitted', 'needs_retake'];
 export const ROOM_CHECK_STATUSES = [
   'pending',
   'comparing',

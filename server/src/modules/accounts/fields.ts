@@ -1,11 +1,9 @@
 import { z } from 'zod';
 import { LOCALES, SUBSCRIPTION_STATUSES, USER_ROLES } from '../../db/schema/index.ts';
-import { createTextSchema } from '../../http/schemas.ts';
 
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 
-export const nameSchema = createTextSchema(1, 80);
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 export const passwordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
 export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);

@@ -1,10 +1,10 @@
-import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { Transaction } from '../../db/database.ts';
 import { AUDIT_ACTIONS, auditEvents, listings, users, type AuditAction } from '../../db/schema/index.ts';
 import type { RequestContext } from '../../dependencies.ts';
-import { createPage, decodeCursor, type Page } from '../../http/pagination.ts';
+import { buildCursorCondition, createPage, type Page } from '../../http/pagination.ts';
 import type { AuditCategory, AuditEventItem, AuditEventQuery } from './schemas.ts';
 
 const CATEGORY_BY_ACTION: Record<AuditAction, AuditCategory> = {
@@ -36,7 +36,7 @@ const targetUsers = alias(users, 'target_users');
 
 /** Selects one page per action from the action index, because a filter would scan the whole log for a rare category. */
 function buildPageCondition(tx: Transaction, { category, cursor, limit }: AuditEventQuery): SQL | undefined {
-  const isAfterCursor = cursor ? lt(auditEvents.id, decodeCursor(cursor, sortKeySchema)[0]) : undefined;
+  const isAfterCursor = buildCursorCondition(cursor, { columns: [auditEvents.id], sortKeySchema, isDescending: true });
   if (!category) return isAfterCursor;
 
   const actions = AUDIT_ACTIONS.filter((action) => CATEGORY_BY_ACTION[action] === category);

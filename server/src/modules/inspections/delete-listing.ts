@@ -1,5 +1,5 @@
 import { and, eq, inArray } from 'drizzle-orm';
-import { inspections, retakeRequests } from '../../db/schema/index.ts';
+import { inspections, retakeRequests, UNDER_REVIEW_STATUSES } from '../../db/schema/index.ts';
 import type { RequestContext } from '../../dependencies.ts';
 import { softDeleteListing } from '../listings/delete-listing.ts';
 import { updateStatuses } from './update-statuses.ts';
@@ -11,7 +11,7 @@ export async function deleteListing(context: RequestContext, listingId: string):
   const inspectionsUnderReview = await tx
     .select({ id: inspections.id })
     .from(inspections)
-    .where(and(eq(inspections.listingId, listingId), inArray(inspections.status, ['submitted', 'needs_retake'])))
+    .where(and(eq(inspections.listingId, listingId), inArray(inspections.status, UNDER_REVIEW_STATUSES)))
     .orderBy(inspections.id)
     .for('no key update');
   await softDeleteListing(context, listingId);

@@ -1,9 +1,17 @@
 // Every status rule of an inspection, as pure functions. update-statuses.ts applies them with the row locked.
-import type { ComparisonStatus, InspectionStatus, RoomCheckStatus } from '../../db/schema/index.ts';
+import {
+  UNDER_REVIEW_STATUSES,
+  type ComparisonStatus,
+  type InspectionStatus,
+  type RoomCheckStatus,
+} from '../../db/schema/index.ts';
 import type { CheckPhotoRow, InspectionRow, RetakeRequestRow, RoomCheckRecord } from './inspection-record.ts';
 
 /** A room takes the first of these statuses that any of its latest photos has. */
 const COMPARISON_STATUS_PRECEDENCE: ComparisonStatus[] = ['error', 'comparing', 'flagged'];
+
+/** A room with one of these statuses awaits a Manager's decision. */
+export const UNDECIDED_ROOM_STATUSES: RoomCheckStatus[] = ['flagged', 'error'];
 
 export function findOpenRetake(roomCheck: RoomCheckRecord): RetakeRequestRow | undefined {
   return roomCheck.retakeRequests.find(({ status }) => status === 'open');
@@ -55,11 +63,11 @@ export function isRoomResolved(status: RoomCheckStatus): boolean {
 }
 
 export function isUnderReview({ status }: InspectionRow): boolean {
-  return status === 'submitted' || status === 'needs_retake';
+  return UNDER_REVIEW_STATUSES.includes(status);
 }
 
 export function canAcceptRoom(status: RoomCheckStatus): boolean {
-  return status === 'flagged' || status === 'error';
+  return UNDECIDED_ROOM_STATUSES.includes(status);
 }
 
 export function canRequestRetake(status: RoomCheckStatus): boolean {

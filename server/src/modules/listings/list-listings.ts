@@ -1,36 +1,19 @@
 import { and, count, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
-import type { Transaction } from '../../db/database.ts';
 import { buildIdCondition, buildSearchCondition } from '../../db/query-helpers.ts';
 import { inspections, listings, referenceSnapshots } from '../../db/schema/index.ts';
 import type { RequestContext } from '../../dependencies.ts';
-import { createPage, decodeCursor, type Page } from '../../http/pagination.ts';
-import { idSchema } from '../../http/schemas.ts';
+import { buildCursorCondition, createPage, nameSortKeySchema, type Page } from '../../http/pagination.ts';
 import { getCoverPhoto, isReferenceSetComplete } from './reference-set.ts';
-import {
-  listingNameSchema,
-  type ListingCounts,
-  type ListingQuery,
-  type ListingSearch,
-  type ListingSummary,
-  type TurnoverStatus,
-} from './schemas.ts';
-import { buildTurnoverStatus, flaggedRoomCount, isUndiscardedInspectionOfListing } from './turnover-status.ts';
-
-const sortKeySchema = z.tuple([listingNameSchema, idSchema]);
+import type { ListingCounts, ListingQuery, ListingSearch, ListingSummary, TurnoverStatus } from './schemas.ts';
+import { buildFlaggedRoomCount, buildTurnoverStatus, isUndiscardedInspectionOfListing } from './turnover-status.ts';
 
 function buildMatchCondition({ search }: ListingSearch): SQL {
   const isActive = isNull(listings.deletedAt);
   return search ? sql`${isActive} and ${buildSearchCondition(listings.searchText, search)}` : isActive;
 }
 
-function buildCursorCondition(cursor: string): SQL {
-  const [name, id] = decodeCursor(cursor, sortKeySchema);
-  return sql`(${listings.name}, ${listings.id}) > (${name}, ${id})`;
-}
-
 async function loadSummaries(
-  tx: Transaction,
+  { tx, user }: RequestContext,
   listingIds: string[],
   turnoverStatus: SQL<TurnoverStatus | null>,
 ): Promise<ListingSummary[]> {
@@ -50,7 +33,7 @@ async function loadSummaries(
       rooms: referenceSnapshots.rooms,
       lastInspection: { id: last.id, status: last.status, startedAt: last.startedAt, submittedAt: last.submittedAt },
       turnoverStatus,
-      flaggedRoomCount,
+      flaggedRoomCount: buildFlaggedRoomCount(user),
     })
     .from(listings)
     .innerJoin(referenceSnapshots, eq(referenceSnapshots.id, listings.currentSnapshotId))
@@ -68,20 +51,22 @@ async function loadSummaries(
 
 export async function listListings(context: RequestContext, query: ListingQuery): Promise<Page<ListingSummary>> {
   const turnoverStatus = await buildTurnoverStatus(context);
-  const conditions = [buildMatchCondition(query)];
-  if (query.cursor) conditions.push(buildCursorCondition(query.cursor));
-  if (query.turnoverStatus) conditions.push(eq(turnoverStatus, query.turnoverStatus));
+  const condition = and(
+    buildMatchCondition(query),
+    buildCursorCondition(query.cursor, { columns: [listings.name, listings.id], sortKeySchema: nameSortKeySchema }),
+    query.turnoverStatus ? eq(turnoverStatus, query.turnoverStatus) : undefined,
+  );
 
   // The page is selected first so that the joins run for its rows only, not for every row that matches.
   const rows = await context.tx
     .select({ id: listings.id })
     .from(listings)
-    .where(and(...conditions))
+    .where(condition)
     .orderBy(listings.name, listings.id)
     .limit(query.limit + 1);
   const listingIds = rows.map(({ id }) => id);
 
-  const summaries = await loadSummaries(context.tx, listingIds, turnoverStatus);
+  const summaries = await loadSummaries(context, listingIds, turnoverStatus);
   return createPage(summaries, query.limit, ({ name, id }) => [name, id]);
 }
 

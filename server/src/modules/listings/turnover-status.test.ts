@@ -61,7 +61,7 @@ describe('turnoverStatus', () => {
     expect(row.turnoverStatus).toBe(expected);
   });
 
-  it('comes with the flagged room count of submitted inspections only', async () => {
+  it('counts the flagged rooms of submitted inspections only', async () => {
     const row = await getListingRow({
       inspections: [
         { status: 'submitted', flaggedRoomCount: 2 },
@@ -70,6 +70,17 @@ describe('turnoverStatus', () => {
     });
 
     expect(row.flaggedRoomCount).toBe(2);
+  });
+
+  it("omits the flagged rooms of a colleague's inspection for a Reporter", async () => {
+    const { manager, reporter } = await createOrganization(server);
+    const listing = await createListing(server, { manager, rooms: [] });
+    await insertInspection(server, { listing, reporter, status: 'submitted', flaggedRoomCount: 1 });
+    await insertInspection(server, { listing, reporter: manager, status: 'submitted', flaggedRoomCount: 2 });
+
+    const response = await (await createApiClient(server, reporter)).get('/listings');
+
+    expect(response.body.items).toMatchObject([{ flaggedRoomCount: 1 }]);
   });
 
   it('filters the list by the most urgent status alone', async () => {

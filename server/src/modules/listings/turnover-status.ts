@@ -1,6 +1,8 @@
 import { and, eq, exists, inArray, isNull, sql, type SQL } from 'drizzle-orm';
-import { inspections, listings, type InspectionStatus } from '../../db/schema/index.ts';
+import type { AuthenticatedUser } from '../../db/database.ts';
+import { inspections, listings, UNDER_REVIEW_STATUSES, type InspectionStatus } from '../../db/schema/index.ts';
 import type { TransactionContext } from '../../dependencies.ts';
+import { buildInspectionVisibilityCondition } from './inspection-visibility.ts';
 import type { TurnoverStatus } from './schemas.ts';
 import { getLocalDate } from './timezones.ts';
 
@@ -38,8 +40,12 @@ export async function buildTurnoverStatus({ tx, clock }: TransactionContext): Pr
   end`;
 }
 
-/** The flagged rooms of a row of `listings` that await a Manager's decision. */
-export const flaggedRoomCount = sql<number>`(
-  select coalesce(sum(${inspections.flaggedRoomCount}), 0)::int from ${inspections}
-  where ${isUndiscardedInspectionOfListing} and ${inArray(inspections.status, ['submitted', 'needs_retake'])}
-)`;
+/** The flagged rooms of a row of `listings` that await a Manager's decision, in inspections that `user` can open. */
+export function buildFlaggedRoomCount(user: AuthenticatedUser): SQL<number> {
+  const condition = and(
+    isUndiscardedInspectionOfListing,
+    inArray(inspections.status, UNDER_REVIEW_STATUSES),
+    buildInspectionVisibilityCondition(user),
+  );
+  return sql`(select coalesce(sum(${inspections.flaggedRoomCount}), 0)::int from ${inspections} where ${condition})`;
+}

@@ -1,10 +1,14 @@
-import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import { users } from '../../../db/schema/index.ts';
 import type { RequestContext } from '../../../dependencies.ts';
 import { ForbiddenError, UnprocessableError } from '../../../http/errors.ts';
-import { createPage, decodeCursor, type Page, type PageQuery } from '../../../http/pagination.ts';
-import { idSchema, timestampInputSchema } from '../../../http/schemas.ts';
+import {
+  buildCursorCondition,
+  createPage,
+  timeSortKeySchema,
+  type Page,
+  type PageQuery,
+} from '../../../http/pagination.ts';
 import { recordAuditEvent } from '../../audit/record-audit-event.ts';
 import { isOnlyAdministrator, listActiveAdministrators, lockAccounts } from '../users/administrators.ts';
 import { updateUserAccess } from '../users/change-access.ts';
@@ -14,8 +18,6 @@ import { getUserRow, userProfileColumns } from '../users/user-rows.ts';
 import { getDeletionDueAt } from './due-date.ts';
 import type { DeletionRequest } from './schemas.ts';
 import { sendDeletionNoticeJob } from './send-deletion-notice-job.ts';
-
-const sortKeySchema = z.tuple([timestampInputSchema, idSchema]);
 
 export const isDeletionPending = and(isNotNull(users.deletionRequestedAt), isNull(users.deletedAt));
 
@@ -52,22 +54,18 @@ export async function requestDataDeletion(
   return getCurrentUser(tx, user.id);
 }
 
-function buildCursorCondition(cursor: string): SQL {
-  const [requestedAt, userId] = decodeCursor(cursor, sortKeySchema);
-  return sql`(${users.deletionRequestedAt}, ${users.id}) > (${requestedAt}, ${userId})`;
-}
-
 export async function listDeletionRequests(
   { tx, user }: RequestContext,
   query: PageQuery,
 ): Promise<Page<DeletionRequest>> {
   const { id, displayName, email, role } = userProfileColumns;
   const requestedAt = sql`${users.deletionRequestedAt}`.mapWith(users.deletionRequestedAt);
+  const columns = [users.deletionRequestedAt, users.id];
   const rows = await tx
     .select({ userId: id, displayName, email, role, requestedAt })
     .from(users)
-    .where(and(isDeletionPending, query.cursor ? buildCursorCondition(query.cursor) : undefined))
-    .orderBy(users.deletionRequestedAt, users.id)
+    .where(and(isDeletionPending, buildCursorCondition(query.cursor, { columns, sortKeySchema: timeSortKeySchema })))
+    .orderBy(...columns)
     .limit(query.limit + 1);
   const activeAdministrators = await listActiveAdministrators(tx, user.orgId);
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from '../../../http/schemas.ts';
-import { emailSchema, nameSchema, newPasswordSchema, secretTokenSchema, subscriptionStatusSchema } from '../fields.ts';
+import { idSchema, nameSchema, timestampSchema } from '../../../http/schemas.ts';
+import { emailSchema, newPasswordSchema, secretTokenSchema, subscriptionStatusSchema } from '../fields.ts';
 
 export const organizationSchema = z
   .object({

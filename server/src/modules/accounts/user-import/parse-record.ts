@@ -1,4 +1,5 @@
-import { emailSchema, nameSchema } from '../fields.ts';
+import { nameSchema } from '../../../http/schemas.ts';
+import { emailSchema } from '../fields.ts';
 import { MAX_LISTING_COUNT_PER_CHANGE } from '../users/schemas.ts';
 import type { CsvRecord } from './read-csv.ts';
 import type { ImportError, ImportRow } from './schemas.ts';
@@ -11,6 +12,13 @@ export type ListingIndex = Map<string, Listing>;
 
 function collapseSpaces(text: string): string {
   return text.trim().replaceAll(/\s+/g, ' ');
+}
+
+function splitWords(text: string): string[] {
+  return text
+    .toLowerCase()
+    .split(/[\s,]+/)
+    .filter(Boolean);
 }
 
 export function getListingKey(name: string): string {
@@ -26,6 +34,12 @@ function splitListingNames(cell: string, listingIndex: ListingIndex): string[] {
     .flatMap((text) => splitText(text, /,/))
     .map(collapseSpaces)
     .filter(Boolean);
+}
+
+/** Beside a last name, a column called "Name" or "Nombre" holds either the first name or the full name. */
+function buildDisplayName({ name = '', firstName = '', lastName = '' }: CsvRecord['cells']): string {
+  const isFullName = name !== '' && splitWords(lastName).every((word) => splitWords(name).includes(word));
+  return collapseSpaces(isFullName ? name : `${firstName || name} ${lastName}`);
 }
 
 function validateName(value: string): ImportError[] {
@@ -46,9 +60,7 @@ function validateListingNames(names: string[], listingIndex: ListingIndex): Impo
 }
 
 export function parseRecord({ rowNumber, cells, syntaxError }: CsvRecord, listingIndex: ListingIndex): ImportRow {
-  const { name = '', firstName = '', lastName = '' } = cells;
-  // Beside a last name, a column called "Name" or "Nombre" holds either the first name or the full name.
-  const displayName = collapseSpaces(name && name.includes(lastName) ? name : `${firstName || name} ${lastName}`);
+  const displayName = buildDisplayName(cells);
   const email = cells.email?.toLowerCase() ?? '';
   const role = cells.role ? findRole(cells.role) : 'reporter';
   const locale = cells.language ? findLocale(cells.language) : 'en';

@@ -2,12 +2,12 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import { buildSearchCondition } from '../../../db/query-helpers.ts';
 import { listingAccess, listings, users } from '../../../db/schema/index.ts';
 import type { RequestContext } from '../../../dependencies.ts';
-import { createPage, type Page } from '../../../http/pagination.ts';
+import { buildCursorCondition, createPage, nameSortKeySchema, type Page } from '../../../http/pagination.ts';
 import { assertListingsExist } from './chosen-listings.ts';
 import { buildUserQueryCondition } from './read-users.ts';
 import type { ListingUser, ListingUserQuery, UserListing, UserListingQuery } from './schemas.ts';
 import { canAssignListings } from './user-actions.ts';
-import { buildNameCursorCondition, getUserRow, userProfileColumns } from './user-rows.ts';
+import { getUserRow, userProfileColumns } from './user-rows.ts';
 
 // Both conditions read a left join on listing_access.
 const isChosen = sql<boolean>`(${listingAccess.userId} is not null)`;
@@ -29,7 +29,7 @@ export async function listUserListings(
         isNull(listings.deletedAt),
         query.search ? buildSearchCondition(listings.searchText, query.search) : undefined,
         query.isChosen === undefined ? undefined : eq(isChosen, query.isChosen),
-        query.cursor ? buildNameCursorCondition(query.cursor, listings.name, listings.id) : undefined,
+        buildCursorCondition(query.cursor, { columns: [listings.name, listings.id], sortKeySchema: nameSortKeySchema }),
       ),
     )
     .orderBy(listings.name, listings.id)

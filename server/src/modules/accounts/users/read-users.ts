@@ -3,11 +3,11 @@ import { buildSearchCondition } from '../../../db/query-helpers.ts';
 import { users } from '../../../db/schema/index.ts';
 import type { RequestContext } from '../../../dependencies.ts';
 import { NotFoundError } from '../../../http/errors.ts';
-import { createPage, type Page } from '../../../http/pagination.ts';
+import { buildCursorCondition, createPage, nameSortKeySchema, type Page } from '../../../http/pagination.ts';
 import { listActiveAdministrators } from './administrators.ts';
 import type { User, UserQuery } from './schemas.ts';
 import { getUserActions } from './user-actions.ts';
-import { buildNameCursorCondition, buildUserCondition, userProfileColumns } from './user-rows.ts';
+import { buildUserCondition, userProfileColumns } from './user-rows.ts';
 
 export function buildUserQueryCondition({ search, role, active, cursor }: UserQuery): SQL | undefined {
   return and(
@@ -17,7 +17,7 @@ export function buildUserQueryCondition({ search, role, active, cursor }: UserQu
       : undefined,
     role ? eq(users.role, role) : undefined,
     active === undefined ? undefined : eq(users.active, active),
-    cursor ? buildNameCursorCondition(cursor, users.displayName, users.id) : undefined,
+    buildCursorCondition(cursor, { columns: [users.displayName, users.id], sortKeySchema: nameSortKeySchema }),
   );
 }
 

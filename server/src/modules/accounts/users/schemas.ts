@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../../http/pagination.ts';
-import { createTextSchema, idSchema, timestampSchema } from '../../../http/schemas.ts';
-import { emailSchema, localeSchema, nameSchema, subscriptionStatusSchema, userRoleSchema } from '../fields.ts';
+import { createTextSchema, idSchema, nameSchema, timestampSchema } from '../../../http/schemas.ts';
+import { emailSchema, localeSchema, subscriptionStatusSchema, userRoleSchema } from '../fields.ts';
 
 export const MAX_LISTING_COUNT_PER_CHANGE = 1000;
 

@@ -1,17 +1,10 @@
 import { and, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
-import type { AnyPgColumn } from 'drizzle-orm/pg-core';
-import { z } from 'zod';
 import type { Transaction } from '../../../db/database.ts';
 import { isUniqueViolation } from '../../../db/query-helpers.ts';
 import { users } from '../../../db/schema/index.ts';
 import { ConflictError, NotFoundError } from '../../../http/errors.ts';
-import { decodeCursor } from '../../../http/pagination.ts';
-import { idSchema } from '../../../http/schemas.ts';
-import { nameSchema } from '../fields.ts';
 
 export type UserRow = typeof users.$inferSelect;
-
-const nameSortKeySchema = z.tuple([nameSchema, idSchema]);
 
 // A scalar subquery looks up each chosen listing by id. With a join, PostgreSQL scans all listings once per user.
 const listingCount = sql<number>`(
@@ -29,12 +22,6 @@ export const userProfileColumns = {
 
 export function buildUserCondition(userId: string): SQL | undefined {
   return and(eq(users.id, userId), isNull(users.deletedAt));
-}
-
-/** Selects the rows after `cursor` in the order of `nameColumn` and `idColumn`. */
-export function buildNameCursorCondition(cursor: string, nameColumn: AnyPgColumn, idColumn: AnyPgColumn): SQL {
-  const [name, id] = decodeCursor(cursor, nameSortKeySchema);
-  return sql`(${nameColumn}, ${idColumn}) > (${name}, ${id})`;
 }
 
 export async function getUserRow(tx: Transaction, userId: string): Promise<UserRow> {

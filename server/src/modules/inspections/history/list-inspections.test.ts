@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { approveInspection, startInspection } from '../../../../tests/support/inspection-factories.ts';
 import { createListing } from '../../../../tests/support/listing-factories.ts';
 import { createListingScenario, createReviewScenario } from '../../../../tests/support/scenario-factories.ts';
 import { server } from '../../../../tests/support/test-server.ts';
+import { encodeCursor } from '../../../http/pagination.ts';
 
 async function listIds(client, query = {}) {
   const response = await client.get('/inspections').query(query).expect(200);
@@ -61,10 +63,13 @@ it('skips and repeats no row when an inspection arrives between two pages', asyn
   expect(await listIds(scenario.managerClient, { cursor: firstPage.nextCursor })).toEqual([older.id]);
 });
 
-it('returns 400 for a malformed cursor', async () => {
+it.each([
+  ['is not JSON', 'AAAA'],
+  ['has a time that PostgreSQL rejects', encodeCursor(['2027-01-06', '0000-01-01T00:00:00Z', randomUUID()])],
+])('returns 400 for a cursor that %s', async (_description, cursor) => {
   const { managerClient } = await createListingScenario(server);
 
-  const response = await managerClient.get('/inspections').query({ cursor: 'AAAA' });
+  const response = await managerClient.get('/inspections').query({ cursor });
 
   expect(response.body).toMatchObject({ status: 400, errors: [{ path: 'query.cursor' }] });
 });

@@ -1,19 +1,20 @@
-import { and, eq, gte, isNull, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, isNull, lte } from 'drizzle-orm';
 import { z } from 'zod';
 import { inspections } from '../../../db/schema/index.ts';
 import type { RequestContext } from '../../../dependencies.ts';
 import { hasMinimumRole } from '../../../http/authorization.ts';
-import { createPage, decodeCursor, type Page } from '../../../http/pagination.ts';
-import { idSchema } from '../../../http/schemas.ts';
+import { buildCursorCondition, createPage, type Page } from '../../../http/pagination.ts';
+import { idSchema, timestampInputSchema } from '../../../http/schemas.ts';
 import { loadSummaryPage } from '../inspection-summaries.ts';
 import type { InspectionSummary } from '../schemas.ts';
 import { localDateSchema, type HistoryQuery } from './schemas.ts';
-import { selectSortKeys, sortKey } from './select-sort-keys.ts';
+import { selectSortKeys } from './select-sort-keys.ts';
 
-function buildCursorCondition(cursor: string): SQL {
-  const [localDate, startedAt, id] = decodeCursor(cursor, z.tuple([localDateSchema, z.iso.datetime(), idSchema]));
-  return sql`${sortKey} < (${localDate}, ${startedAt}, ${id})`;
-}
+const sortOrder = {
+  columns: [inspections.localDate, inspections.startedAt, inspections.id],
+  sortKeySchema: z.tuple([localDateSchema, timestampInputSchema, idSchema]),
+  isDescending: true,
+};
 
 /** The sort key never changes after the start, so paging skips and repeats no row while inspections arrive. */
 export async function listInspections(
@@ -31,7 +32,7 @@ export async function listInspections(
     status ? and(eq(inspections.status, status), isNull(inspections.discardedAt)) : undefined,
     fromDate ? gte(inspections.localDate, fromDate) : undefined,
     toDate ? lte(inspections.localDate, toDate) : undefined,
-    cursor ? buildCursorCondition(cursor) : undefined,
+    buildCursorCondition(cursor, sortOrder),
   );
 
   const isSingleIdFilter = singleIdCondition !== undefined;

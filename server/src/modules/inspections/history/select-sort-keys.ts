@@ -14,7 +14,7 @@ const MAX_SMALL_SCOPE_LISTING_COUNT = 500;
 
 const sortKeyColumns = { localDate: inspections.localDate, startedAt: inspections.startedAt, id: inspections.id };
 const newestFirst = Object.values(sortKeyColumns).map(desc);
-export const sortKey = sql`(${inspections.localDate}, ${inspections.startedAt}, ${inspections.id})`;
+const sortKey = sql`(${inspections.localDate}, ${inspections.startedAt}, ${inspections.id})`;
 
 type SortKey = Pick<InspectionRow, 'localDate' | 'startedAt' | 'id'>;
 

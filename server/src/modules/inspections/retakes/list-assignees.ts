@@ -1,18 +1,12 @@
-import { and, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
+import { and } from 'drizzle-orm';
 import { buildSearchCondition } from '../../../db/query-helpers.ts';
 import { users } from '../../../db/schema/index.ts';
 import type { RequestContext } from '../../../dependencies.ts';
-import { createPage, decodeCursor, type Page } from '../../../http/pagination.ts';
-import { createTextSchema, idSchema, type Person } from '../../../http/schemas.ts';
+import { buildCursorCondition, createPage, nameSortKeySchema, type Page } from '../../../http/pagination.ts';
+import type { Person } from '../../../http/schemas.ts';
 import { loadInspection } from '../inspection-record.ts';
 import { buildUserInScopeCondition } from '../users-in-scope.ts';
 import type { AssigneeQuery } from './schemas.ts';
-
-function buildCursorCondition(cursor: string): SQL {
-  const [displayName, id] = decodeCursor(cursor, z.tuple([createTextSchema(1, 200), idSchema]));
-  return sql`(${users.displayName}, ${users.id}) > (${displayName}, ${id})`;
-}
 
 export async function listRetakeAssignees(
   { tx }: RequestContext,
@@ -26,7 +20,7 @@ export async function listRetakeAssignees(
       and(
         buildUserInScopeCondition(await loadInspection(tx, inspectionId)),
         search ? buildSearchCondition(users.searchText, search) : undefined,
-        cursor ? buildCursorCondition(cursor) : undefined,
+        buildCursorCondition(cursor, { columns: [users.displayName, users.id], sortKeySchema: nameSortKeySchema }),
       ),
     )
     .orderBy(users.displayName, users.id)

@@ -1,6 +1,5 @@
-import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { z } from 'zod';
 import type { Transaction } from '../../../db/database.ts';
 import { buildIdCondition, getOnlyRow } from '../../../db/query-helpers.ts';
 import {
@@ -14,8 +13,13 @@ import {
 } from '../../../db/schema/index.ts';
 import type { RequestContext } from '../../../dependencies.ts';
 import { NotFoundError } from '../../../http/errors.ts';
-import { createPage, decodeCursor, type Page, type PageQuery } from '../../../http/pagination.ts';
-import { idSchema } from '../../../http/schemas.ts';
+import {
+  buildCursorCondition,
+  createPage,
+  timeSortKeySchema,
+  type Page,
+  type PageQuery,
+} from '../../../http/pagination.ts';
 import { loadFindings } from '../findings.ts';
 import { assertCanOpenInspection, type CheckPhotoRow } from '../inspection-record.ts';
 import { getLatestPhotos } from '../transitions.ts';
@@ -23,6 +27,11 @@ import type { RetakeRequest } from './schemas.ts';
 
 const requesters = alias(users, 'requesters');
 const assignees = alias(users, 'assignees');
+const sortOrder = {
+  columns: [retakeRequests.createdAt, retakeRequests.id],
+  sortKeySchema: timeSortKeySchema,
+  isDescending: true,
+};
 
 function getLowestScoringPhoto(photos: CheckPhotoRow[]): CheckPhotoRow {
   return photos.reduce((lowest, photo) => ((photo.score ?? 0) < (lowest.score ?? 0) ? photo : lowest));
@@ -79,21 +88,12 @@ async function loadRetakeRequests(
   });
 }
 
-function buildCursorCondition(cursor: string): SQL {
-  const [createdAt, id] = decodeCursor(cursor, z.tuple([z.iso.datetime(), idSchema]));
-  return sql`(${retakeRequests.createdAt}, ${retakeRequests.id}) < (${createdAt}, ${id})`;
-}
-
 export async function listRetakeRequests(
   { tx, user }: RequestContext,
   { cursor, limit }: PageQuery,
 ): Promise<Page<RetakeRequest> & { totalCount: number }> {
   const isInInbox = and(eq(retakeRequests.assignedTo, user.id), eq(retakeRequests.status, 'open'));
-  const rows = await loadRetakeRequests(
-    tx,
-    and(isInInbox, cursor ? buildCursorCondition(cursor) : undefined),
-    limit + 1,
-  );
+  const rows = await loadRetakeRequests(tx, and(isInInbox, buildCursorCondition(cursor, sortOrder)), limit + 1);
   return {
     ...createPage(rows, limit, ({ createdAt, id }) => [createdAt, id]),
     totalCount: await tx.$count(retakeRequests, isInInbox),

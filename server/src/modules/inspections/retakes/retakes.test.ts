@@ -37,6 +37,16 @@ it("lists the request in the Reporter's inbox with its reason and photo", async 
   });
 });
 
+it('pages through the inbox, newest first', async () => {
+  const scenario = await createRetakeScenario();
+  await requestRetake(server, { ...scenario, inspection: await createSubmittedInspection(server, scenario) });
+  const { body: firstPage } = await scenario.reporterClient.get('/retake-requests').query({ limit: 1 });
+
+  const response = await scenario.reporterClient.get('/retake-requests').query({ cursor: firstPage.nextCursor });
+
+  expect(response.body).toMatchObject({ items: [{ id: scenario.retakeRequestId }], nextCursor: null });
+});
+
 it('returns 400 for a reason of 301 characters', async () => {
   const { managerClient, inspection, roomCheckPath } = await createReviewScenario(server, 'flagged');
 

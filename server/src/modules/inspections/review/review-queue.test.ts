@@ -1,10 +1,11 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import {
   createSubmittedInspection,
   readInspection,
   requestRetake,
 } from '../../../../tests/support/inspection-factories.ts';
-import { createReviewScenario } from '../../../../tests/support/scenario-factories.ts';
+import { createListing } from '../../../../tests/support/listing-factories.ts';
+import { createListingScenario, createReviewScenario } from '../../../../tests/support/scenario-factories.ts';
 import { server } from '../../../../tests/support/test-server.ts';
 
 async function getCounts({ managerClient }) {
@@ -26,6 +27,21 @@ it('categorizes an inspection with an open retake as waiting_for_retake', async 
   await requestRetake(server, scenario);
 
   expect(await getCounts(scenario)).toEqual({ needs_decision: 0, all_passed: 0, waiting_for_retake: 1 });
+});
+
+it('categorizes an inspection with an open retake and a failed comparison as needs_decision', async () => {
+  vi.spyOn(server.imageComparer, 'compareImages').mockRejectedValue(new Error('out of memory'));
+  const scenario = await createListingScenario(server);
+  const rooms = [
+    { name: 'Bedroom', views: ['bed-doorway'] },
+    { name: 'Bathroom', views: ['basin'] },
+  ];
+  const listing = await createListing(server, { ...scenario, rooms });
+  const inspection = await createSubmittedInspection(server, { ...scenario, listing });
+
+  await requestRetake(server, { ...scenario, inspection, roomName: 'Bedroom' });
+
+  expect(await getCounts(scenario)).toEqual({ needs_decision: 1, all_passed: 0, waiting_for_retake: 0 });
 });
 
 it('categorizes a passed inspection of an outdated snapshot as needs_decision', async () => {
