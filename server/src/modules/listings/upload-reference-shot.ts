@@ -1,4 +1,5 @@
 import { and, eq } from 'drizzle-orm';
+import { getClockOffsetMs } from '../../clock.ts';
 import { referenceShots, rooms, type SnapshotShot } from '../../db/schema/index.ts';
 import type { RequestContext } from '../../dependencies.ts';
 import { ConflictError, NotFoundError } from '../../http/errors.ts';
@@ -60,7 +61,7 @@ export async function uploadReferenceShot(
       capturedBy: user.id,
       capturedAt: input.capturedAt,
       uploadedAt,
-      clockOffsetMs: input.deviceTime.getTime() - uploadedAt.getTime(),
+      clockOffsetMs: getClockOffsetMs(clock, input.deviceTime),
       deletedAt: room.deletedAt,
     })
     .onConflictDoNothing()

@@ -1,11 +1,10 @@
 import type { Clock } from '../../../clock.ts';
 
-export function getClockOffsetMs(clock: Clock, deviceTime: Date): number {
-  return deviceTime.getTime() - clock.now().getTime();
-}
-
-/** Converts `timestamp` from the phone's clock, which now reads `deviceTime`, to the server's. Never in the future. */
+/**
+ * Converts `timestamp` from the phone's clock, which now reads `deviceTime`, to the server's. The result lies between
+ * the Unix epoch and the current time.
+ */
 export function convertToServerTime(clock: Clock, deviceTime: Date, timestamp: Date): Date {
   const ageMs = Math.max(0, deviceTime.getTime() - timestamp.getTime());
-  return new Date(clock.now().getTime() - ageMs);
+  return new Date(Math.max(0, clock.now().getTime() - ageMs));
 }

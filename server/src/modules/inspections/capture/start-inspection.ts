@@ -1,15 +1,16 @@
 import { and, eq } from 'drizzle-orm';
+import { getClockOffsetMs } from '../../../clock.ts';
 import { inspections, listings, referenceSnapshots, roomChecks } from '../../../db/schema/index.ts';
 import type { RequestContext } from '../../../dependencies.ts';
 import { ConflictError, NotFoundError } from '../../../http/errors.ts';
 import { isReferenceSetComplete } from '../../listings/reference-set.ts';
 import { getLocalDate } from '../../listings/timezones.ts';
-import { convertToServerTime, getClockOffsetMs } from './device-clock.ts';
+import { convertToServerTime } from './device-clock.ts';
 import type { Acknowledgement, StartInspectionInput } from './schemas.ts';
 
 async function assertIsRepeatedStart({ tx, user }: RequestContext, input: StartInspectionInput): Promise<void> {
-  const [existing] = await tx.select().from(inspections).where(eq(inspections.id, input.inspectionId));
-  if (existing?.reporterId !== user.id || existing.snapshotId !== input.snapshotId) {
+  const [inspection] = await tx.select().from(inspections).where(eq(inspections.id, input.inspectionId));
+  if (inspection?.reporterId !== user.id || inspection.snapshotId !== input.snapshotId) {
     throw new ConflictError('id_conflict', `inspectionId=${input.inspectionId} belongs to another inspection`);
   }
 }

@@ -33,6 +33,17 @@ it('submits an inspection whose photos are still being compared', async () => {
   });
 });
 
+it('does not date a submission before the start', async () => {
+  const { reporterClient, inspection } = await createCapturedScenario();
+
+  await reporterClient
+    .post(`/inspections/${inspection.id}/submission`)
+    .send({ submittedAt: '2020-01-01T00:00:00Z', deviceTime: server.clock.now() });
+
+  const { startedAt, submittedAt } = await readInspection(server, inspection);
+  expect(submittedAt).toEqual(startedAt);
+});
+
 it('returns 409 while a shot has no photo', async () => {
   const scenario = await createListingScenario(server);
   const inspection = await startInspection(server, scenario);

@@ -1,3 +1,4 @@
+import { max } from 'date-fns/max';
 import type { RequestContext } from '../../../dependencies.ts';
 import { ConflictError } from '../../../http/errors.ts';
 import { assertIsAuthor, lockInspection, updateInspection } from '../inspection-record.ts';
@@ -20,7 +21,8 @@ export async function submitInspection(
     throw new ConflictError('rooms_incomplete', `inspectionId=${id} has ${pendingRoomCount} pending room checks`);
   }
 
-  const submittedAt = convertToServerTime(clock, input.deviceTime, input.submittedAt);
+  // The conversion is too early if the phone's clock was set forward while the submission was queued.
+  const submittedAt = max([inspection.startedAt, convertToServerTime(clock, input.deviceTime, input.submittedAt)]);
   await updateInspection(tx, id, { submittedAt, discardedAt: null });
   await updateStatuses(context, id);
   return { id };

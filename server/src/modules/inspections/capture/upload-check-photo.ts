@@ -1,3 +1,4 @@
+import { getClockOffsetMs } from '../../../clock.ts';
 import { checkPhotos } from '../../../db/schema/index.ts';
 import type { RequestContext } from '../../../dependencies.ts';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../../http/errors.ts';
@@ -6,7 +7,6 @@ import { comparePhotoJob } from '../compare-photo-job.ts';
 import { assertIsAuthor, lockInspection, type RoomCheckRecord } from '../inspection-record.ts';
 import { isLatePhoto } from '../transitions.ts';
 import { updateStatuses } from '../update-statuses.ts';
-import { getClockOffsetMs } from './device-clock.ts';
 import type { Acknowledgement, CheckPhotoInput } from './schemas.ts';
 
 function assertIsAssignee(roomCheck: RoomCheckRecord, retakeRequestId: string, userId: string): void {
