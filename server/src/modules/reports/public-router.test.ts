@@ -48,7 +48,7 @@ describe('the public report page', () => {
   it.each([
     { language: 'de', expected: 'This link has expired' },
     { language: 'es-MX', expected: 'Este enlace ha caducado' },
-  ])('says $expected to a browser in $language', async ({ language, expected }) => {
+  ])('shows $expected to a browser in $language', async ({ language, expected }) => {
     const { url } = await createSharedReport();
 
     server.clock.advanceTime(7 * millisecondsInDay);
@@ -107,15 +107,19 @@ describe('the public report page', () => {
     expect((await fetch(`${url}/photos/${shot.mediaKey}`)).status).toBe(404);
   });
 
-  it('shows "Former staff" once the data of the Reporter is deleted', async () => {
-    const { admin, reporter, reporterClient, url } = await createSharedReport();
+  it.each([
+    { locale: 'en', expectedName: 'Former staff' },
+    { locale: 'es', expectedName: 'Antiguo personal' },
+  ])('shows $expectedName once the data of the Reporter is deleted', async ({ locale, expectedName }) => {
+    const { admin, reporter, managerClient, reporterClient, url } = await createSharedReport();
+    await managerClient.patch('/me').send({ locale }).expect(200);
     const adminClient = await createApiClient(server, admin);
     await reporterClient.post('/me/deletion-request').send({});
     await adminClient.post(`/deletion-requests/${reporter.id}/completion`);
 
     const html = await fetchText(url);
 
-    expect(html).toContain('Former staff');
+    expect(html).toContain(expectedName);
     expect(html).not.toContain('Marta Ruiz');
   });
 

@@ -3,6 +3,8 @@ import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 import { Eta } from 'eta';
 import type { Locale } from '../../db/schema/index.ts';
+import type { Person } from '../../http/schemas.ts';
+import { DELETED_USER_NAME } from '../accounts/deletion/complete-deletion.ts';
 import type { Report } from './report-content.ts';
 import { REPORT_TEXTS } from './report-texts.ts';
 
@@ -40,7 +42,10 @@ export function renderReport(report: Report, options: RenderOptions): string {
     zonedTime: new Intl.DateTimeFormat(locale, { ...timeOptions, timeZoneName: 'short' }),
     percent: new Intl.NumberFormat(locale, { style: 'percent' }),
   };
-  return eta.render('report', { ...options, report, formats, assets, texts: REPORT_TEXTS[locale] });
+  const texts = REPORT_TEXTS[locale];
+  const formatPersonName = ({ displayName }: Person): string =>
+    displayName === DELETED_USER_NAME ? texts.formerStaff : displayName;
+  return eta.render('report', { ...options, report, formats, formatPersonName, assets, texts });
 }
 
 export function renderUnavailablePage(locale: Locale, reason: 'expired' | 'unknown'): string {

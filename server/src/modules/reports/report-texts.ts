@@ -3,6 +3,7 @@ import type { Locale } from '../../db/schema/index.ts';
 const ENGLISH_TEXTS = {
   title: 'Turnover report',
   deletedSuffix: '(deleted)',
+  formerStaff: 'Former staff',
   inspectionStatuses: {
     in_progress: 'In progress',
     submitted: 'Awaiting approval',
@@ -57,6 +58,7 @@ type ReportTexts = typeof ENGLISH_TEXTS;
 const SPANISH_TEXTS: ReportTexts = {
   title: 'Informe de inspección',
   deletedSuffix: '(eliminado)',
+  formerStaff: 'Antiguo personal',
   inspectionStatuses: {
     in_progress: 'En curso',
     submitted: 'Pendiente de aprobación',

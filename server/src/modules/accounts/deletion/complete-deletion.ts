@@ -8,7 +8,8 @@ import { setSubscriptionStatus } from '../organizations/subscription.ts';
 import { isOnlyAdministrator, listActiveAdministrators, lockAccounts } from '../users/administrators.ts';
 import { redactNotes } from './redact-notes.ts';
 
-const DELETED_USER_NAME = 'Former staff';
+/** The app and the report recognize this exact text, and translate it. */
+export const DELETED_USER_NAME = 'Former staff';
 
 /** Removes the user's personal data. Their row stays, anonymized, because evidence refers to it. Idempotent. */
 export async function completeDeletionRequest(context: AuditContext, userId: string): Promise<void> {
