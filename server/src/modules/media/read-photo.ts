@@ -5,6 +5,16 @@ import type { PhotoSize } from './schemas.ts';
 
 const LONG_EDGES = { thumbnail: 320, medium: 1024 };
 
+export function resizePhoto(
+  bytes: Buffer,
+  { longEdge, quality }: { longEdge: number; quality: number },
+): Promise<Buffer> {
+  return sharp(bytes)
+    .resize(longEdge, longEdge, { fit: 'inside', withoutEnlargement: true })
+    .jpeg({ quality })
+    .toBuffer();
+}
+
 /** A reduced size is created at its first request and cached in the media store. */
 export async function readPhoto(
   { mediaStore, logger }: Pick<AppDependencies, 'mediaStore' | 'logger'>,
@@ -20,10 +30,7 @@ export async function readPhoto(
     if (!(error instanceof MediaNotFoundError)) throw error;
   }
 
-  const bytes = await sharp(await mediaStore.readObject(mediaKey))
-    .resize(LONG_EDGES[size], LONG_EDGES[size], { fit: 'inside', withoutEnlargement: true })
-    .jpeg({ quality: 80 })
-    .toBuffer();
+  const bytes = await resizePhoto(await mediaStore.readObject(mediaKey), { longEdge: LONG_EDGES[size], quality: 80 });
   // A full store must not prevent viewing the photos that it already holds.
   await mediaStore
     .writeObject(resizedKey, bytes)

@@ -1,9 +1,8 @@
 import { eq } from 'drizzle-orm';
-import sharp from 'sharp';
 import { getOnlyRow } from '../../db/query-helpers.ts';
 import { users } from '../../db/schema/index.ts';
 import type { RequestContext } from '../../dependencies.ts';
-import { readPhoto } from '../media/read-photo.ts';
+import { readPhoto, resizePhoto } from '../media/read-photo.ts';
 import { renderReport } from './render-report.ts';
 import { getRoomMediaKeys, loadReport } from './report-content.ts';
 import type { ReportInput } from './schemas.ts';
@@ -14,10 +13,7 @@ function getLongEdge(photoCount: number): number {
 }
 
 async function createDataUrl(context: RequestContext, mediaKey: string, longEdge: number): Promise<string> {
-  const bytes = await sharp(await readPhoto(context, mediaKey, 'full'))
-    .resize(longEdge, longEdge, { fit: 'inside', withoutEnlargement: true })
-    .jpeg({ quality: 72 })
-    .toBuffer();
+  const bytes = await resizePhoto(await readPhoto(context, mediaKey, 'full'), { longEdge, quality: 72 });
   return `data:image/jpeg;base64,${bytes.toString('base64')}`;
 }
 

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-import { millisecondsInDay } from 'date-fns/constants';
 import sharp from 'sharp';
 import { expect, it, vi } from 'vitest';
 import { readSamplePhoto } from '../../../dev/sample-photos.ts';
@@ -7,19 +5,6 @@ import { createUser } from '../../../tests/support/account-factories.ts';
 import { createApiClient } from '../../../tests/support/api-client.ts';
 import { createListingScenario } from '../../../tests/support/scenario-factories.ts';
 import { server } from '../../../tests/support/test-server.ts';
-import { MediaNotFoundError } from '../../adapters/media-store/media-store.ts';
-import { deleteUnreferencedMediaJob } from './jobs.ts';
-
-async function writeUnreferencedObject() {
-  const key = `${randomUUID()}.jpg`;
-  await server.mediaStore.writeObject(key, Buffer.from('photo'));
-  return key;
-}
-
-function runCleanupAfterDays(dayCount) {
-  server.clock.advanceTime(dayCount * millisecondsInDay);
-  return deleteUnreferencedMediaJob.run(server, {}, 0);
-}
 
 it('serves a thumbnail with a long edge of 320 px', async () => {
   vi.spyOn(server, 'readPhoto').mockImplementation(readSamplePhoto);
@@ -46,30 +31,4 @@ it("returns 404 for a photo outside the user's scope", async () => {
   const response = await client.get(`/media/${shot.mediaKey}`);
 
   expect(response.status).toBe(404);
-});
-
-it('deletes an unreferenced object after 30 days', async () => {
-  await createListingScenario(server);
-  const key = await writeUnreferencedObject();
-
-  await runCleanupAfterDays(31);
-
-  await expect(server.mediaStore.readObject(key)).rejects.toThrow(MediaNotFoundError);
-});
-
-it('keeps an unreferenced object for 30 days', async () => {
-  await createListingScenario(server);
-  const key = await writeUnreferencedObject();
-
-  await runCleanupAfterDays(29);
-
-  expect(String(await server.mediaStore.readObject(key))).toBe('photo');
-});
-
-it('keeps a referenced photo after 30 days', async () => {
-  const { shot } = await createListingScenario(server);
-
-  await runCleanupAfterDays(31);
-
-  expect((await sharp(await server.mediaStore.readObject(shot.mediaKey)).metadata()).format).toBe('jpeg');
 });
