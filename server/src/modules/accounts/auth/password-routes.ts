@@ -2,6 +2,7 @@ import { definePublicRoute, defineRoute, type Route } from '../../../http/route.
 import { verifyAuthorizationHeader } from '../access-tokens.ts';
 import { currentUserSchema } from '../users/schemas.ts';
 import { changePassword } from './change-password.ts';
+import { getClientNetwork } from './client-network.ts';
 import { consumeRateLimit } from './rate-limits.ts';
 import { requestPasswordReset, resetPassword } from './reset-password.ts';
 import { passwordChangeSchema, passwordResetRequestSchema, passwordResetSchema } from './schemas.ts';
@@ -31,7 +32,8 @@ export const passwordRoutes: Route[] = [
     method: 'post',
     path: '/auth/password-reset-request',
     body: passwordResetRequestSchema,
-    handler: (dependencies, { body, request }) => requestPasswordReset(dependencies, body.email, request.ip),
+    handler: (dependencies, { body, request }) =>
+      requestPasswordReset(dependencies, body.email, getClientNetwork(request)),
   }),
   definePublicRoute({
     operationId: 'resetPassword',
@@ -40,6 +42,6 @@ export const passwordRoutes: Route[] = [
     method: 'post',
     path: '/auth/password-reset',
     body: passwordResetSchema,
-    handler: (dependencies, { body, request }) => resetPassword(dependencies, body, request.ip),
+    handler: (dependencies, { body, request }) => resetPassword(dependencies, body, getClientNetwork(request)),
   }),
 ];

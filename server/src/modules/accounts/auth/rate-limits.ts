@@ -5,12 +5,12 @@ import type { AppDependencies } from '../../../dependencies.ts';
 import { RateLimitError } from '../../../http/errors.ts';
 import { computeKeyedHash } from '../secret-tokens.ts';
 
-// The limits per address are high because a hotel's whole staff signs in from one address at the start of a shift.
+// The limits per network are high because a hotel's whole staff signs in from one network at the start of a shift.
 const RATE_LIMITS = {
-  signInPerAddress: { requestCount: 1000, windowMinutes: 15 },
-  signInPerAccountAndAddress: { requestCount: 10, windowMinutes: 15 },
+  signInPerNetwork: { requestCount: 1000, windowMinutes: 15 },
+  signInPerAccountAndNetwork: { requestCount: 10, windowMinutes: 15 },
   signInPerAccount: { requestCount: 50, windowMinutes: 60 },
-  passwordResetPerAddress: { requestCount: 300, windowMinutes: 60 },
+  passwordResetPerNetwork: { requestCount: 300, windowMinutes: 60 },
   resetCodePerEmail: { requestCount: 5, windowMinutes: 60 },
   passwordChangePerUser: { requestCount: 10, windowMinutes: 15 },
 };

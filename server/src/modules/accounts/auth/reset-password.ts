@@ -17,9 +17,9 @@ const MAX_RESET_ATTEMPT_COUNT = 5;
 export async function requestPasswordReset(
   dependencies: AppDependencies,
   email: string,
-  ipAddress: string | undefined,
+  network: string,
 ): Promise<void> {
-  await consumeRateLimit(dependencies, 'passwordResetPerAddress', [ipAddress]);
+  await consumeRateLimit(dependencies, 'passwordResetPerNetwork', [network]);
   await consumeRateLimit(dependencies, 'resetCodePerEmail', [email]);
 
   await withSystemTransaction(dependencies.database, async (tx) => {
@@ -53,9 +53,9 @@ async function attemptResetCode(
 export async function resetPassword(
   dependencies: AppDependencies,
   { email, code, newPassword }: PasswordReset,
-  ipAddress: string | undefined,
+  network: string,
 ): Promise<void> {
-  await consumeRateLimit(dependencies, 'passwordResetPerAddress', [ipAddress]);
+  await consumeRateLimit(dependencies, 'passwordResetPerNetwork', [network]);
   const passwordHash = await hashPassword(newPassword);
 
   // The error is thrown after the commit, because a rollback would undo the attempt count.

@@ -1,4 +1,5 @@
 import { definePublicRoute, type Route } from '../../../http/route.ts';
+import { getClientNetwork } from './client-network.ts';
 import {
   clearRefreshTokenCookie,
   CONSOLE_AUTH_PATH,
@@ -19,7 +20,7 @@ export const sessionRoutes: Route[] = [
     body: credentialsSchema,
     response: sessionSchema,
     handler: (dependencies, { body, request }) =>
-      signIn(dependencies, { ...body, client: 'app', ipAddress: request.ip }),
+      signIn(dependencies, { ...body, client: 'app', network: getClientNetwork(request) }),
   }),
   definePublicRoute({
     operationId: 'refreshSession',
@@ -49,7 +50,7 @@ export const sessionRoutes: Route[] = [
     body: credentialsSchema,
     response: consoleSessionSchema,
     async handler(dependencies, { body, request, response }) {
-      const session = await signIn(dependencies, { ...body, client: 'console', ipAddress: request.ip });
+      const session = await signIn(dependencies, { ...body, client: 'console', network: getClientNetwork(request) });
       return moveRefreshTokenToCookie(dependencies.settings, response, session);
     },
   }),

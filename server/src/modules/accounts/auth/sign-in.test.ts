@@ -10,6 +10,11 @@ import { dumpDatabase } from '../../../../tests/support/dump-database.ts';
 import { server } from '../../../../tests/support/test-server.ts';
 import { createApp } from '../../../app.ts';
 
+function sendSignInFrom(ipAddress: string, credentials: object) {
+  const app = createApp({ ...server, settings: { ...server.settings, trustedProxies: ['loopback'] } });
+  return supertest(app).post('/api/v1/auth/sign-in').set('X-Forwarded-For', ipAddress).send(credentials);
+}
+
 async function sendWrongPasswords(email: string, attemptCount: number) {
   const attempts = Array.from({ length: attemptCount }, () =>
     sendSignIn(server, { email, password: 'wrong password' }),
@@ -98,7 +103,7 @@ describe('with a temporary password', () => {
 });
 
 describe('rate limit', () => {
-  it('verifies only 10 of 15 parallel guesses', async () => {
+  it('verifies only 10 of 15 concurrent attempts', async () => {
     const { reporter } = await createOrganization(server);
 
     const statuses = await sendWrongPasswords(reporter.email, 15);
@@ -116,12 +121,8 @@ describe('rate limit', () => {
   it('is shared with another app instance on the same database', async () => {
     const { reporter } = await createOrganization(server);
     await sendWrongPasswords(reporter.email, 10);
-    const otherApp = createApp({ ...server, settings: { ...server.settings, trustedProxies: ['loopback'] } });
 
-    const response = await supertest(otherApp)
-      .post('/api/v1/auth/sign-in')
-      .set('X-Forwarded-For', '127.0.0.1')
-      .send(reporter);
+    const response = await sendSignInFrom('127.0.0.1', reporter);
 
     expect(response.status).toBe(429);
     expect(Number(response.headers['retry-after'])).toBeGreaterThan(800);
@@ -130,14 +131,18 @@ describe('rate limit', () => {
   it('does not block the same user at another address', async () => {
     const { reporter } = await createOrganization(server);
     await sendWrongPasswords(reporter.email, 10);
-    const proxiedApp = createApp({ ...server, settings: { ...server.settings, trustedProxies: ['loopback'] } });
 
-    const response = await supertest(proxiedApp)
-      .post('/api/v1/auth/sign-in')
-      .set('X-Forwarded-For', '192.0.2.7')
-      .send(reporter);
+    const response = await sendSignInFrom('192.0.2.7', reporter);
 
     expect(response.status).toBe(200);
+  });
+
+  it('counts the addresses of one IPv6 /64 network together', async () => {
+    const { reporter } = await createOrganization(server);
+    const credentials = { ...reporter, password: 'wrong password' };
+    await Promise.all(Array.from({ length: 10 }, (_, index) => sendSignInFrom(`2001:db8::${index}`, credentials)));
+
+    expect((await sendSignInFrom('2001:db8::ffff', reporter)).status).toBe(429);
   });
 
   it('does not block a colleague at the same address', async () => {

@@ -10,7 +10,7 @@ import { startSession } from './sessions.ts';
 
 interface SignInAttempt extends Credentials {
   client: SessionClient;
-  ipAddress: string | undefined;
+  network: string;
 }
 
 function createCredentialsError(): UnauthorizedError {
@@ -18,20 +18,20 @@ function createCredentialsError(): UnauthorizedError {
 }
 
 export async function signIn(dependencies: AppDependencies, attempt: SignInAttempt): Promise<Session> {
-  const { email, password, client, ipAddress } = attempt;
-  await consumeRateLimit(dependencies, 'signInPerAddress', [ipAddress]);
+  const { email, password, client, network } = attempt;
+  await consumeRateLimit(dependencies, 'signInPerNetwork', [network]);
   const account = await withSystemTransaction(dependencies.database, (tx) => findAccountByEmail(tx, email));
 
   // The key includes the password hash, so that a password reset also ends a lockout.
   const accountKey = [email, account?.passwordHash];
   // An attempt is counted before it is verified, so that parallel requests cannot exceed the limit.
-  await consumeRateLimit(dependencies, 'signInPerAccountAndAddress', [...accountKey, ipAddress]);
+  await consumeRateLimit(dependencies, 'signInPerAccountAndNetwork', [...accountKey, network]);
   await consumeRateLimit(dependencies, 'signInPerAccount', accountKey);
 
   const isPasswordCorrect = await verifyPassword(account?.passwordHash, password);
   if (!account || !isPasswordCorrect) throw createCredentialsError();
 
-  await refundRateLimit(dependencies, 'signInPerAccountAndAddress', [...accountKey, ipAddress]);
+  await refundRateLimit(dependencies, 'signInPerAccountAndNetwork', [...accountKey, network]);
   await refundRateLimit(dependencies, 'signInPerAccount', accountKey);
 
   return withSystemTransaction(dependencies.database, async (tx) => {
