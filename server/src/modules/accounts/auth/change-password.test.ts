@@ -70,7 +70,7 @@ it('rejects a new password of 7 characters', async () => {
   expect(response.body).toMatchObject({ status: 400, errors: [{ path: 'body.newPassword' }] });
 });
 
-it('returns 429 after 10 wrong guesses of the current password', async () => {
+it('returns 429 after 10 attempts with a wrong current password', async () => {
   const { reporter } = await createOrganization(server);
   const client = await createApiClient(server, reporter);
   await Promise.all(
@@ -89,7 +89,7 @@ describe('with a temporary password', () => {
     return { temporaryPassword, client: await createApiClient(server, reporter) };
   }
 
-  it('unlocks the other operations, without asking for the current password', async () => {
+  it('permits the other operations, without asking for the current password', async () => {
     const { client } = await setUpTemporaryPassword();
     await client.get('/listings').expect(403);
 

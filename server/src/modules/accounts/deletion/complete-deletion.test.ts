@@ -39,11 +39,8 @@ it('leaves no name, email or device token in any table', async () => {
   const listing = await createListing(server, { manager });
   const inspection = await createSubmittedInspection(server, { listing, reporter: user });
   await requestRetake(server, { manager, inspection, reason: `Ask XIMENA QUIROGA (${user.email}).` });
-  await (
-    await createApiClient(server, user)
-  )
-    .post('/devices/registration')
-    .send({ platform: 'ios', token: 'her-phone' });
+  const client = await createApiClient(server, user);
+  await client.post('/devices/registration').send({ platform: 'ios', token: 'deleted-device-token' });
   await sendSignIn(server, { ...user, password: 'wrong password' });
   await createAnonymousClient(server).post('/auth/password-reset-request').send({ email: user.email });
   // Failed mail jobs stay in the queue's tables with their payloads.
@@ -55,7 +52,7 @@ it('leaves no name, email or device token in any table', async () => {
 
   const dump = (await dumpDatabase(server)).toLowerCase();
   expect(dump).toContain('send-deletion-notice');
-  expect(['ximena', 'quiroga', user.email, 'her-phone'].filter((text) => dump.includes(text))).toEqual([]);
+  expect(['ximena', 'quiroga', user.email, 'deleted-device-token'].filter((text) => dump.includes(text))).toEqual([]);
 });
 
 it('shows "Former staff" in the history', async () => {
@@ -105,6 +102,16 @@ it('replaces the name in a problem report', async () => {
   await deleteUser(admin, reporter);
 
   expect(JSON.stringify(await readInspection(server, inspection))).toContain('"Cracked mirror. Former staff"');
+});
+
+it("replaces the name in a listing's address note", async () => {
+  const { admin, reporter, managerClient, listing } = await createListingScenario(server);
+  const path = `/listings/${listing.id}`;
+  await managerClient.put(path).send({ name: 'Loft', addressNote: 'Marta Ruiz has the key', timezone: 'UTC' });
+
+  await deleteUser(admin, reporter);
+
+  expect((await managerClient.get(path)).body.addressNote).toBe('Former staff has the key');
 });
 
 it('revokes the password and the sessions', async () => {

@@ -1,7 +1,7 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { Transaction } from '../../../db/database.ts';
-import { problemReports, retakeRequests, roomChecks } from '../../../db/schema/index.ts';
+import { listings, problemReports, retakeRequests, roomChecks } from '../../../db/schema/index.ts';
 import type { UserRow } from '../users/user-rows.ts';
 
 function escapeRegExp(text: string): string {
@@ -22,6 +22,10 @@ async function replaceInNotes(tx: Transaction, orgId: string, pattern: string, r
     sql`regexp_replace(${column} collate "natural_order", ${pattern}, ${replacement}, 'g')`;
 
   await tx
+    .update(listings)
+    .set({ addressNote: buildReplacement(listings.addressNote) })
+    .where(and(eq(listings.orgId, orgId), buildMatch(listings.addressNote)));
+  await tx
     .update(roomChecks)
     .set({ acceptanceNote: buildReplacement(roomChecks.acceptanceNote) })
     .where(and(eq(roomChecks.orgId, orgId), buildMatch(roomChecks.acceptanceNote)));
@@ -36,8 +40,8 @@ async function replaceInNotes(tx: Transaction, orgId: string, pattern: string, r
 }
 
 /**
- * Replaces the user's email and name wherever staff typed them into a note or a retake reason. It writes tables of the
- * inspections module, because the values exist only until this transaction commits and must not enter a job payload.
+ * Replaces the user's email and name wherever staff typed them into a note or a retake reason. It writes tables of
+ * other modules, because the values exist only until this transaction commits and must not enter a job payload.
  */
 export async function redactNotes(tx: Transaction, user: UserRow, replacement: string): Promise<void> {
   for (const text of [user.email, user.displayName]) {

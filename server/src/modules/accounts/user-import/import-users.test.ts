@@ -45,6 +45,12 @@ describe('previewUserImport', () => {
     ]);
   });
 
+  it('keeps a last name that is a substring of the first name', async () => {
+    const rows = await previewRows('Nombre,Apellidos,Correo\nMartina,Martin,martina@example.com');
+
+    expect(rows).toMatchObject([{ displayName: 'Martina Martin' }]);
+  });
+
   it('reads the role, scope and language in Spanish', async () => {
     const rows = await previewRows('Nombre;Correo;Rol;Unidades;Idioma\nAna;ana@example.com;Gerente;Todas;Español');
 

@@ -4,9 +4,17 @@ import { createOrganization, createSession, createUser } from '../../../../tests
 import { issueTemporaryPassword, sendRefresh, sendSignIn } from '../../../../tests/support/account-requests.ts';
 import { createApiClient } from '../../../../tests/support/api-client.ts';
 import { server } from '../../../../tests/support/test-server.ts';
+import { withSystemTransaction } from '../../../db/database.ts';
+import { passwordResetCodes } from '../../../db/schema/index.ts';
+import { lockPasswordHash } from '../auth/credentials.ts';
 
 async function sendUserUpdate(admin: { id: string }, target: { id: string }, update: object) {
   return (await createApiClient(server, admin)).patch(`/users/${target.id}`).send(update);
+}
+
+async function countBlockedQueries() {
+  const statement = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  return (await server.database.query(statement)).rowCount;
 }
 
 describe('updateUser', () => {
@@ -25,6 +33,23 @@ describe('updateUser', () => {
     const response = await sendUserUpdate(admin, reporter, { email: manager.email });
 
     expect(response.body).toMatchObject({ status: 409, code: 'email_taken' });
+  });
+
+  it('revokes a reset code that is issued while the email changes', async () => {
+    const { orgId, admin, reporter } = await createOrganization(server);
+    const resetCode = { userId: reporter.id, orgId, codeHash: 'hash', attemptCount: 0, expiresAt: new Date() };
+    let update;
+
+    await withSystemTransaction(server.database, async (tx) => {
+      await lockPasswordHash(tx, reporter.id);
+      await tx.insert(passwordResetCodes).values(resetCode);
+      update = sendUserUpdate(admin, reporter, { email: `${randomUUID()}@example.com` });
+      await expect.poll(countBlockedQueries).toBe(1);
+    });
+    await update;
+
+    const { rows } = await server.database.query('select from password_reset_codes where user_id = $1', [reporter.id]);
+    expect(rows).toEqual([]);
   });
 
   it('lets a reactivated user sign in again', async () => {
@@ -52,7 +77,7 @@ describe('updateUser', () => {
     expect((await sendUserUpdate(admin, admin, { role: 'manager' })).body.code).toBe('last_administrator');
   });
 
-  it('keeps one administrator when two step down concurrently', async () => {
+  it('keeps one administrator when two demote themselves concurrently', async () => {
     const { orgId, admin } = await createOrganization(server);
     const administrators = [admin, await createUser(server, { orgId, role: 'admin' })];
 

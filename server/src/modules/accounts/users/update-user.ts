@@ -3,7 +3,7 @@ import { users } from '../../../db/schema/index.ts';
 import type { RequestContext } from '../../../dependencies.ts';
 import { recordAuditEvent } from '../../audit/record-audit-event.ts';
 import { deleteUserDevices } from '../../notifications/devices.ts';
-import { deleteResetCode, replacePassword } from '../auth/credentials.ts';
+import { deleteResetCode, lockPasswordHash, replacePassword } from '../auth/credentials.ts';
 import { revokeSessions } from '../auth/sessions.ts';
 import { generateTemporaryPassword } from '../passwords.ts';
 import { lockAccounts } from './administrators.ts';
@@ -15,6 +15,8 @@ import { rethrowEmailConflict } from './user-rows.ts';
 async function changeProfile(context: RequestContext, target: User, update: UserUpdate): Promise<void> {
   const { tx } = context;
   const { displayName = target.displayName, email = target.email, locale = target.locale } = update;
+  // Without the lock, a reset code that is being issued would reach the previous email and stay valid.
+  await lockPasswordHash(tx, target.id);
   await tx.update(users).set({ displayName, email, locale }).where(eq(users.id, target.id)).catch(rethrowEmailConflict);
 
   if (displayName !== target.displayName) {
