@@ -1,10 +1,8 @@
 import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
-
 import { SMTPServer } from 'smtp-server';
 import { expect, it, onTestFinished } from 'vitest';
-
+import { serializeError } from '../../logger.ts';
 import { createSmtpMailer } from './smtp-mailer.ts';
 
 const FROM = 'Roomtrue <roomtrue@example.com>';
@@ -20,6 +18,9 @@ async function startPlaintextSmtpServer() {
     onAuth({ username, password }, _session, callback) {
       callback(password === 'p@ss' ? null : new Error('Invalid login'), { user: username });
     },
+    onRcptTo({ address }, _session, callback) {
+      callback(address === MAIL.to ? null : new Error(`<${address}>: User unknown`));
+    },
     async onData(stream, { envelope, user }, callback) {
       messages.push({ recipients: envelope.rcptTo.map(({ address }) => address), user, source: await text(stream) });
       callback();
@@ -28,7 +29,7 @@ async function startPlaintextSmtpServer() {
   const listener = server.listen(0, '127.0.0.1');
   await once(listener, 'listening');
   onTestFinished(() => new Promise<void>((resolve) => server.close(resolve)));
-  return { host: `127.0.0.1:${(listener.address() as AddressInfo).port}`, messages };
+  return { host: `127.0.0.1:${listener.address().port}`, messages };
 }
 
 it('delivers the mail to its recipient', async () => {
@@ -64,4 +65,14 @@ it('sends nothing to a server without TLS when requireTls is true', async () => 
 
   await expect(mailer.sendMail(MAIL)).rejects.toMatchObject({ code: 'ETLS' });
   expect(messages).toEqual([]);
+});
+
+it("keeps a rejected recipient's address out of the logged error", async () => {
+  const { host } = await startPlaintextSmtpServer();
+  const mailer = createSmtpMailer({ url: `smtp://${host}`, from: FROM, requireTls: false });
+
+  const logLine = JSON.stringify(await mailer.sendMail({ ...MAIL, to: 'joel@example.com' }).catch(serializeError));
+
+  expect(logLine).toContain('550 <recipient>: User unknown');
+  expect(logLine).not.toContain('joel@example.com');
 });

@@ -1,5 +1,4 @@
 import { createTransport } from 'nodemailer';
-
 import type { Mailer } from './mailer.ts';
 
 const TIMEOUT_MS = 10_000;
@@ -10,6 +9,13 @@ interface SmtpMailerOptions {
   from: string;
   /** Rejects a server that offers no TLS, before sending credentials or mail. */
   requireTls: boolean;
+}
+
+/** A server's rejection usually quotes the address, which must not reach the log. */
+function redactRecipient(error: Error, recipient: string): Error {
+  error.message = error.message.replaceAll(recipient, 'recipient');
+  error.stack = error.stack?.replaceAll(recipient, 'recipient');
+  return error;
 }
 
 export function createSmtpMailer({ url, from, requireTls }: SmtpMailerOptions): Mailer {
@@ -28,7 +34,11 @@ export function createSmtpMailer({ url, from, requireTls }: SmtpMailerOptions): 
 
   return {
     async sendMail(mail) {
-      await transport.sendMail({ from, ...mail });
+      try {
+        await transport.sendMail({ from, ...mail });
+      } catch (error) {
+        throw error instanceof Error ? redactRecipient(error, mail.to) : error;
+      }
     },
   };
 }
