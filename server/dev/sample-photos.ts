@@ -1,13 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
 import { ROOM_TYPES } from '../src/db/schema/index.ts';
+import viewsJson from './photos/views.json' with { type: 'json' };
 
 const PHOTO_DIRECTORY = new URL('photos/', import.meta.url);
 
 const sampleViewSchema = z.object({ view: z.string(), roomType: z.enum(ROOM_TYPES), caption: z.string() });
-const sampleViews = z
-  .array(sampleViewSchema)
-  .parse(JSON.parse(await readFile(new URL('views.json', PHOTO_DIRECTORY), 'utf8')));
+const sampleViews = z.array(sampleViewSchema).parse(viewsJson);
 
 export type SampleView = z.infer<typeof sampleViewSchema>;
 export type PhotoVariant = 'reference' | 'clean' | 'defect';

@@ -3,7 +3,6 @@ import { expect, it } from 'vitest';
 import openApiDocument from '../openapi.json' with { type: 'json' };
 import { setSubscription } from '../src/modules/accounts/organizations/set-subscription.ts';
 import { createOrganization, createUser } from './support/account-factories.ts';
-import { issueTemporaryPassword } from './support/account-requests.ts';
 import { createAnonymousClient, createApiClient } from './support/api-client.ts';
 import { accountRows } from './support/authorization/account-rows.ts';
 import { inspectionRows } from './support/authorization/inspection-rows.ts';
@@ -27,12 +26,10 @@ type Operation = (typeof operations)[number];
 
 async function createTeam(): Promise<Team> {
   const { orgId, admin, manager } = await createOrganization(server);
-  const temporaryPasswordAdmin = await createUser(server, { orgId, role: 'admin' });
-  await issueTemporaryPassword(server, { admin, user: temporaryPasswordAdmin });
   return {
     server,
     orgId,
-    temporaryPasswordAdmin,
+    temporaryPasswordAdmin: await createUser(server, { orgId, role: 'admin', hasTemporaryPassword: true }),
     foreignAdmin: (await createOrganization(server)).admin,
     managerOutOfScope: await createUser(server, { orgId, role: 'manager', listingIds: [] }),
     reporter: await createUser(server, { orgId, role: 'reporter', listingIds: [] }),

@@ -1,9 +1,9 @@
-import { afterEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { seedDatabase } from '../dev/seed/seed-database.ts';
 import { createOrganization } from './support/account-factories.ts';
 import { server } from './support/test-server.ts';
 
-afterEach(() => server.database.query('truncate organizations cascade'));
+beforeEach(() => server.database.query('truncate organizations cascade'));
 
 describe('seedDatabase', () => {
   it('leaves a database that has an organization unchanged', async () => {

@@ -12,8 +12,9 @@ import { requestRetake } from '../../src/modules/inspections/retakes/change-reta
 import { acceptRoomCheck } from '../../src/modules/inspections/review/accept-room-check.ts';
 import { approveInspection } from '../../src/modules/inspections/review/approve-inspections.ts';
 import sampleViews from '../photos/views.json' with { type: 'json' };
+import { runQueuedJobs } from '../run-queued-jobs.ts';
 import type { InspectionData, ProblemData, RetakeData } from './inspection-data.ts';
-import { advanceMinutes, loadPhoto, runAsUser, runQueuedJobs, type SeedEnvironment } from './seed-environment.ts';
+import { advanceMinutes, loadPhoto, runAsUser, type SeedEnvironment } from './seed-environment.ts';
 import { getListingByName } from './seed-listing.ts';
 import type { Staff } from './seed-staff.ts';
 
@@ -28,7 +29,7 @@ function getRoomByName({ rooms }: InspectionRun, name: string): SnapshotRoom {
   return getOnlyRow(rooms.filter((room) => room.name === name));
 }
 
-async function photographRoom(
+async function uploadRoomPhotos(
   { environment, inspectionId, reporter }: InspectionRun,
   room: SnapshotRoom,
   { defectViews = [], retakeRequestId }: { defectViews?: string[]; retakeRequestId?: string },
@@ -76,17 +77,17 @@ async function seedRetake(run: InspectionRun, manager: AuthenticatedUser, data: 
   if (!data.defectViews) return;
 
   advanceMinutes(environment, 12);
-  await photographRoom(run, room, { defectViews: data.defectViews, retakeRequestId: retake.id });
+  await uploadRoomPhotos(run, room, { defectViews: data.defectViews, retakeRequestId: retake.id });
   await runQueuedJobs(environment);
 }
 
-async function acceptAndApprove(context: RequestContext, inspectionId: string, note?: string): Promise<void> {
+async function acceptRoomsAndApprove(context: RequestContext, inspectionId: string, note?: string): Promise<void> {
   const { revision: expectedRevision, roomChecks } = await loadInspection(context.tx, inspectionId);
   const flaggedRoomCheck = roomChecks.find(({ status }) => status === 'flagged');
   if (!flaggedRoomCheck) return approveInspection(context, { inspectionId, expectedRevision });
 
   await acceptRoomCheck(context, { inspectionId, roomCheckId: flaggedRoomCheck.id, expectedRevision, note });
-  return acceptAndApprove(context, inspectionId, note);
+  return acceptRoomsAndApprove(context, inspectionId, note);
 }
 
 /** Starts at the clock's current time, and advances it with each step. */
@@ -107,7 +108,7 @@ export async function seedInspection(environment: SeedEnvironment, staff: Staff,
   });
 
   const run = { environment, inspectionId, reporter, rooms };
-  for (const room of rooms.slice(0, data.capturedRoomCount)) await photographRoom(run, room, data);
+  for (const room of rooms.slice(0, data.capturedRoomCount)) await uploadRoomPhotos(run, room, data);
   for (const problem of data.problems ?? []) await seedProblem(run, problem);
   await runQueuedJobs(environment);
   if (data.capturedRoomCount !== undefined) return;
@@ -121,6 +122,6 @@ export async function seedInspection(environment: SeedEnvironment, staff: Staff,
 
   advanceMinutes(environment, 14);
   await runAsUser(environment, staff[data.approver], (context) =>
-    acceptAndApprove(context, inspectionId, data.acceptanceNote),
+    acceptRoomsAndApprove(context, inspectionId, data.acceptanceNote),
   );
 }

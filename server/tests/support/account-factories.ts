@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { addDays } from 'date-fns/addDays';
 import { withSystemTransaction, type AuthenticatedUser } from '../../src/db/database.ts';
 import { listingAccess, organizations, userCredentials, users, type UserRole } from '../../src/db/schema/index.ts';
 import type { AppDependencies } from '../../src/dependencies.ts';
@@ -15,12 +16,13 @@ export interface TestUser extends AuthenticatedUser {
   password: string;
 }
 
-export interface UserOptions {
+interface UserOptions {
   orgId: string;
   role: UserRole;
   displayName?: string;
   /** Restricts the user to these listings. Without it, the user's scope is all listings. */
   listingIds?: string[];
+  hasTemporaryPassword?: boolean;
 }
 
 export interface TestOrganization {
@@ -34,9 +36,10 @@ export async function createUser(server: AppDependencies, options: UserOptions):
   const { orgId, role, displayName = 'Joel Tan', listingIds } = options;
   const id = randomUUID();
   const user = { id, orgId, role, displayName, scopeAll: !listingIds, email: `${randomUUID()}@example.com` };
+  const temporaryPasswordExpiresAt = options.hasTemporaryPassword ? addDays(server.clock.now(), 1) : null;
 
   await withSystemTransaction(server.database, async (tx) => {
-    await tx.insert(users).values(user);
+    await tx.insert(users).values({ ...user, temporaryPasswordExpiresAt });
     await tx.insert(userCredentials).values({ userId: id, orgId, passwordHash });
     for (const listingId of listingIds ?? []) {
       await tx.insert(listingAccess).values({ userId: id, orgId, listingId });

@@ -1,15 +1,15 @@
 import sharp from 'sharp';
 import type { PhotoVariant } from '../../dev/sample-photos.ts';
+import { IDENTITY_TRANSFORM } from '../../src/comparison/geometry.ts';
 import type { ComparisonResult, ImageComparer } from '../../src/comparison/types.ts';
 
 const GRAY_LEVELS: Record<PhotoVariant, number> = { reference: 200, clean: 200, defect: 100 };
-const IDENTITY_TRANSFORM = [1, 0, 0, 0, 1, 0, 0, 0, 1];
 
-export const PASSED_RESULT: ComparisonResult = { score: 1, findings: [], transform: IDENTITY_TRANSFORM };
-export const FLAGGED_RESULT: ComparisonResult = {
+const PASSED_RESULT: ComparisonResult = { score: 1, findings: [], transform: [...IDENTITY_TRANSFORM] };
+const FLAGGED_RESULT: ComparisonResult = {
   score: 0.75,
   findings: [{ x: 0.25, y: 0.25, w: 0.5, h: 0.5, severity: 'major', label: 'region_changed' }],
-  transform: IDENTITY_TRANSFORM,
+  transform: [...IDENTITY_TRANSFORM],
 };
 
 /** A small JPEG of one gray level, which encodes `variant`. */

@@ -1,5 +1,5 @@
 import type { TestProject } from 'vitest/node';
-import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.ts';
+import { createTemporaryDatabase, dropDatabaseWithCopies } from '../../dev/databases.ts';
 import { createDatabase } from '../../src/db/database.ts';
 import { createLogger } from '../../src/logger.ts';
 import { migrateDatabase } from '../../src/migrate.ts';
@@ -10,7 +10,7 @@ declare module 'vitest' {
   }
 }
 
-/** Migrates one template database, which each test file copies. */
+/** Migrates one template database, which each Vitest worker copies. */
 export default async function createTemplateDatabase(project: TestProject): Promise<() => Promise<void>> {
   const templateDatabaseUrl = await createTemporaryDatabase();
   const database = createDatabase(templateDatabaseUrl, createLogger('silent'));
@@ -18,5 +18,5 @@ export default async function createTemplateDatabase(project: TestProject): Prom
   await database.end();
 
   project.provide('templateDatabaseUrl', templateDatabaseUrl);
-  return () => dropDatabase(templateDatabaseUrl);
+  return () => dropDatabaseWithCopies(templateDatabaseUrl);
 }

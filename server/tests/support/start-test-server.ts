@@ -6,6 +6,7 @@ import { createFakeClock, type FakeClock } from '../../dev/fakes/fake-clock.ts';
 import { createFakeMailer, type FakeMailer } from '../../dev/fakes/fake-mailer.ts';
 import { createFakeMediaStore } from '../../dev/fakes/fake-media-store.ts';
 import { createFakePushSender, type FakePushSender } from '../../dev/fakes/fake-push-sender.ts';
+import { runQueuedJobs } from '../../dev/run-queued-jobs.ts';
 import type { PhotoVariant } from '../../dev/sample-photos.ts';
 import { createApp } from '../../src/app.ts';
 import type { ImageComparer } from '../../src/comparison/types.ts';
@@ -33,7 +34,7 @@ export interface TestServer extends WorkerDependencies, TestServerOptions {
   logLines: string[];
   /** Runs the oldest queued job of this kind without waiting for its delay. Returns false if there was none. */
   runNextJob(job: Job): Promise<boolean>;
-  /** Runs queued jobs, their retries and the jobs that they enqueue, until every queue is empty. */
+  /** Runs jobs until every queue is empty. */
   runJobs(): Promise<void>;
   stop(): Promise<void>;
 }
@@ -49,13 +50,7 @@ export async function startTestServer(options: TestServerOptions): Promise<TestS
   const database = createDatabase(options.databaseUrl, logger);
   const boss = createBoss(database);
 
-  let lastDrain = Promise.resolve();
-  async function drainQueues(): Promise<void> {
-    for (const job of allJobs) {
-      if (await server.runNextJob(job)) return drainQueues();
-    }
-  }
-
+  let previousJobRun = Promise.resolve();
   const server: TestServer = {
     ...options,
     url,
@@ -71,8 +66,8 @@ export async function startTestServer(options: TestServerOptions): Promise<TestS
     runNextJob: async (job) => (await runNextJob(boss, server, job, { ignoreStartAfter: true })) !== 'idle',
     runJobs() {
       // Calls run in sequence, so that none returns while another still has a job active.
-      lastDrain = lastDrain.then(drainQueues);
-      return lastDrain;
+      previousJobRun = previousJobRun.then(() => runQueuedJobs(server));
+      return previousJobRun;
     },
     async stop() {
       httpServer.close().closeAllConnections();
