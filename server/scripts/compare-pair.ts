@@ -8,7 +8,7 @@ import type { PhotoPair } from './pair-manifest.ts';
 // Durations are stated for one core.
 sharp.concurrency(1);
 
-export interface TimedResult extends ComparisonResult {
+interface TimedResult extends ComparisonResult {
   durationMs: number;
 }
 

@@ -20,7 +20,7 @@ export async function runEntryPoint(entryPoint: () => Promise<void>): Promise<vo
   }
 }
 
-/** Resolves on SIGTERM or SIGINT. Requests and jobs are safe to repeat, so a slow shutdown is cut short. */
+/** Resolves on SIGTERM or SIGINT. Requests and jobs are safe to repeat, so a slow shutdown times out. */
 export async function waitForShutdownSignal(): Promise<void> {
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();

@@ -1,5 +1,4 @@
 import type { Logger } from 'pino';
-
 import type { Mail, Mailer } from '../../src/adapters/mailer/mailer.ts';
 
 export interface FakeMailer extends Mailer {

@@ -1,5 +1,4 @@
 import type { Logger } from 'pino';
-
 import type { PushMessage, PushSender } from '../../src/adapters/push-sender/push-sender.ts';
 
 export interface FakePushSender extends PushSender {

@@ -12,7 +12,7 @@ export class HttpError extends Error {
   }
 }
 
-export interface FieldError {
+interface FieldError {
   path: string;
   message: string;
 }

@@ -6,7 +6,7 @@ import type { Job } from './job.ts';
 
 const POLLING_INTERVAL_MS = 250;
 
-export interface JobRunner {
+interface JobRunner {
   /** Resolves when the jobs that are running have finished. */
   stop(): Promise<void>;
 }

@@ -13,7 +13,7 @@ interface Identified {
   id: string;
 }
 
-export interface UploadOptions {
+interface UploadOptions {
   user: Identified;
   inspection: Identified;
   shot: { id: string; view: string };
@@ -23,7 +23,7 @@ export interface UploadOptions {
   bytes?: Buffer;
 }
 
-export interface InspectionOptions {
+interface InspectionOptions {
   listing: TestListing;
   reporter: Identified;
   /** Views photographed with their defect. All others are clean. */

@@ -7,13 +7,13 @@ import type { TestServer } from './start-test-server.ts';
 
 const listingResponseSchema = listingSchema.pick({ id: true, snapshot: true });
 
-export interface RoomOptions {
+interface RoomOptions {
   name: string;
   /** Views of dev/photos. Each becomes a reference shot. */
   views: string[];
 }
 
-export interface ListingOptions {
+interface ListingOptions {
   manager: { id: string };
   name?: string;
   timezone?: string;
@@ -29,7 +29,7 @@ interface ShotOptions {
   replacesShotId?: string;
 }
 
-export interface TestRoom {
+interface TestRoom {
   id: string;
   name: string;
   shots: { id: string; view: string; mediaKey: string }[];

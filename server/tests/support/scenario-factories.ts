@@ -6,7 +6,7 @@ import { createSubmittedInspection } from './inspection-factories.ts';
 import { createListing, type TestListing } from './listing-factories.ts';
 import type { TestServer } from './start-test-server.ts';
 
-export interface ListingScenario extends TestOrganization {
+interface ListingScenario extends TestOrganization {
   listing: TestListing;
   /** The only shot of the listing's only room. */
   shot: TestListing['rooms'][number]['shots'][number];
@@ -14,7 +14,7 @@ export interface ListingScenario extends TestOrganization {
   reporterClient: ApiClient;
 }
 
-export interface ReviewScenario extends ListingScenario {
+interface ReviewScenario extends ListingScenario {
   inspection: Inspection;
   roomCheckPath: string;
 }

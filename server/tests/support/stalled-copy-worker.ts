@@ -8,7 +8,7 @@ import { createDatabase } from '../../src/db/database.ts';
 import { createJobQueue } from '../../src/jobs/job-queue.ts';
 import { startJobRunner } from '../../src/jobs/job-runner.ts';
 import { createLogger } from '../../src/logger.ts';
-import { copyListingJob } from '../../src/modules/listings/jobs.ts';
+import { copyListingJob } from '../../src/modules/listings/copy-listing-job.ts';
 import { createFakeImageComparer } from './fake-image-comparer.ts';
 
 const logger = createLogger('silent');

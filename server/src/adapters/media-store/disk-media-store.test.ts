@@ -1,9 +1,7 @@
 import { mkdir, mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-
 import { afterEach, beforeEach, expect, it } from 'vitest';
-
 import { createDiskMediaStore } from './disk-media-store.ts';
 
 const PHOTO_KEY = '0b0e7a52-1c0d-4f0e-9f55-6a1d4f1c2b3a.jpg';

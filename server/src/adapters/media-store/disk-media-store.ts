@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, open, opendir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-
 import { MediaNotFoundError, type MediaStore, type StoredObject } from './media-store.ts';
 
 const KEY_PATTERN = /^[0-9a-f]{3}[\w.-]*$/;

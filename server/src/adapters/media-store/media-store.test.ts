@@ -3,10 +3,8 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { Readable } from 'node:stream';
-
 import { CreateBucketCommand, DeleteBucketCommand, S3Client } from '@aws-sdk/client-s3';
 import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
-
 import { createFakeMediaStore } from '../../../dev/fakes/fake-media-store.ts';
 import { createDiskMediaStore } from './disk-media-store.ts';
 import { MediaNotFoundError, type MediaStore } from './media-store.ts';

@@ -9,7 +9,6 @@ import {
   PutObjectCommand,
   S3Client,
 } from '@aws-sdk/client-s3';
-
 import { MediaNotFoundError, type MediaStore } from './media-store.ts';
 
 const CONNECTION_TIMEOUT_MS = 5_000;

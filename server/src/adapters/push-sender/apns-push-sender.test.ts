@@ -1,12 +1,9 @@
 import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer, type Http2ServerResponse, type IncomingHttpHeaders } from 'node:http2';
-import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
-
 import { jwtVerify } from 'jose';
 import { expect, it, onTestFinished } from 'vitest';
-
 import { createApnsPushSender } from './apns-push-sender.ts';
 import type { PushMessage } from './push-sender.ts';
 
@@ -35,7 +32,7 @@ async function startApnsServer(...responders: ((response: Http2ServerResponse) =
   await once(server, 'listening');
   onTestFinished(() => void server.close());
 
-  const sender = createApnsPushSender(`http://127.0.0.1:${(server.address() as AddressInfo).port}`, {
+  const sender = createApnsPushSender(`http://127.0.0.1:${server.address().port}`, {
     teamId: 'TEAM123456',
     keyId: 'KEY1234567',
     signingKey: String(privateKey.export({ type: 'pkcs8', format: 'pem' })),

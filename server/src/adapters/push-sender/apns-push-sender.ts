@@ -1,10 +1,8 @@
 import { createPrivateKey } from 'node:crypto';
 import { connect, type ClientHttp2Session, type OutgoingHttpHeaders } from 'node:http2';
 import { text } from 'node:stream/consumers';
-
 import { SignJWT } from 'jose';
 import { z } from 'zod';
-
 import type { PushMessage, PushSender } from './push-sender.ts';
 
 const REQUEST_TIMEOUT_MS = 10_000;

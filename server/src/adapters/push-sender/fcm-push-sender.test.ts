@@ -1,10 +1,7 @@
 import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
-
 import express from 'express';
 import { OAuth2Client } from 'google-auth-library';
 import { expect, it, onTestFinished } from 'vitest';
-
 import { createFcmPushSender } from './fcm-push-sender.ts';
 import type { PushMessage } from './push-sender.ts';
 
@@ -38,7 +35,7 @@ async function startFcmServer(...errors: { code: number; status: string }[]) {
   await once(server, 'listening');
   onTestFinished(() => void server.close());
 
-  const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const origin = `http://127.0.0.1:${server.address().port}`;
   const authClient = new OAuth2Client({
     endpoints: { oauth2TokenUrl: `${origin}/token` },
     credentials: { refresh_token: 'refresh-token' },

@@ -1,6 +1,5 @@
 import { gaxios, type AuthClient } from 'google-auth-library';
 import { z } from 'zod';
-
 import type { PushMessage, PushSender } from './push-sender.ts';
 
 const REQUEST_TIMEOUT_MS = 10_000;

@@ -1,5 +1,4 @@
 import { expect, it } from 'vitest';
-
 import { createPlatformPushSender } from './platform-push-sender.ts';
 import { DEVICE_PLATFORMS } from './push-sender.ts';
 

@@ -1,5 +1,4 @@
 import { JWT } from 'google-auth-library';
-
 import { createApnsPushSender, type ApnsCredentials } from './apns-push-sender.ts';
 import { createFcmPushSender } from './fcm-push-sender.ts';
 import type { DevicePlatform, PushSender } from './push-sender.ts';

@@ -11,7 +11,7 @@ import {
   type AnyPgColumn,
   type ForeignKeyBuilder,
 } from 'drizzle-orm/pg-core';
-import { organizations, users } from './accounts.ts';
+import { defineUserForeignKey, organizations, users } from './accounts.ts';
 import { naturalText, timestamptz } from './columns.ts';
 import { buildScopeCondition, currentUserId, definePolicies, hasManagerRole, isInOrganization } from './policies.ts';
 
@@ -85,11 +85,7 @@ export const listingAccess = pgTable(
   (table) => [
     primaryKey({ columns: [table.userId, table.listingId] }),
     defineListingForeignKey('listing_access', table),
-    foreignKey({
-      name: 'listing_access_user_fk',
-      columns: [table.orgId, table.userId],
-      foreignColumns: [users.orgId, users.id],
-    }),
+    defineUserForeignKey('listing_access_user_fk', table.orgId, table.userId),
     index('listing_access_listing_index').on(table.listingId),
     ...definePolicies({
       select: sql`${isInOrganization} and (user_id = ${currentUserId} or ${hasManagerRole})`,

@@ -7,7 +7,7 @@ import { photoColumns } from './media.ts';
 import { definePolicies, isInScope, isManagerInScope } from './policies.ts';
 
 export const ROOM_TYPES = ['bedroom', 'bathroom', 'kitchen', 'living', 'outdoor', 'other'] as const;
-export type RoomType = (typeof ROOM_TYPES)[number];
+type RoomType = (typeof ROOM_TYPES)[number];
 
 export interface SnapshotShot {
   id: string;

@@ -6,7 +6,7 @@ export interface AuditContext extends Pick<TransactionContext, 'tx' | 'clock'> {
   user: { id: string | null; orgId: string };
 }
 
-export type AuditEvent = Omit<typeof auditEvents.$inferInsert, 'orgId' | 'actorId' | 'createdAt'>;
+type AuditEvent = Omit<typeof auditEvents.$inferInsert, 'orgId' | 'actorId' | 'createdAt'>;
 
 export async function recordAuditEvents({ tx, clock, user }: AuditContext, events: AuditEvent[]): Promise<void> {
   if (events.length === 0) return;

@@ -55,7 +55,7 @@ async function recordResult(
       matchedReferenceTransform: match?.result.transform,
     })
     .where(and(eq(checkPhotos.id, checkPhotoId), isNull(checkPhotos.score)));
-  // A job that expired can finish beside its retry. The first result stands.
+  // A job that expired can run concurrently with its retry. The first result is kept.
   if (rowCount === 0) return;
 
   for (const finding of result.findings) {
@@ -81,7 +81,7 @@ export const comparePhotoJob: Job<ComparisonPayload> = {
   name: 'compare-photo',
   isCpuBound: true,
   // Without the pause, a short outage of the media store would use up the retries of the whole backlog.
-  pauseAfterFailureMs: 5000,
+  pauseAfterFailureMs: 2000,
   // retryLimit exceeds MAX_COMPARISON_RETRY_COUNT because each failure is recorded by the run after it:
   // a worker that is killed, or that loses the database, cannot record its own.
   queueOptions: { retryLimit: 10, retryDelay: 1, retryBackoff: true, expireInSeconds: 20 },

@@ -1,6 +1,5 @@
-import { z } from 'zod';
 import { defineRoute, type Route } from '../../http/route.ts';
-import { idSchema } from '../../http/schemas.ts';
+import { listingParamsSchema } from '../listings/schemas.ts';
 import { captureRoutes } from './capture/routes.ts';
 import { deleteListing } from './delete-listing.ts';
 import { getInspection } from './detail/get-inspection.ts';
@@ -18,7 +17,7 @@ export const inspectionRoutes: Route[] = [
     method: 'delete',
     path: '/listings/{listingId}',
     minimumRole: 'manager',
-    params: z.object({ listingId: idSchema }),
+    params: listingParamsSchema,
     handler: (context, { params }) => deleteListing(context, params.listingId),
   }),
   defineRoute({

@@ -7,7 +7,7 @@ import { insertInspection } from '../../../tests/support/insert-inspection.ts';
 import { createListing } from '../../../tests/support/listing-factories.ts';
 import { server } from '../../../tests/support/test-server.ts';
 import { createBoss } from '../../jobs/job-queue.ts';
-import { copyListingJob } from './jobs.ts';
+import { copyListingJob } from './copy-listing-job.ts';
 
 const STALLED_WORKER_URL = new URL('../../../tests/support/stalled-copy-worker.ts', import.meta.url);
 

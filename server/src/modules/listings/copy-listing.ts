@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { copyJobs, copyTargets } from '../../db/schema/index.ts';
 import type { RequestContext } from '../../dependencies.ts';
 import { NotFoundError } from '../../http/errors.ts';
-import { copyListingJob } from './jobs.ts';
+import { copyListingJob } from './copy-listing-job.ts';
 import { createNameTakenError, findTakenListingNames } from './listing-names.ts';
 import { getListingScope, lockActiveListing } from './listing-records.ts';
 import type { CopyInput, CopyJob, ListingParams } from './schemas.ts';

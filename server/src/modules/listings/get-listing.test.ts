@@ -4,6 +4,7 @@ import { createApiClient } from '../../../tests/support/api-client.ts';
 import { insertInspection } from '../../../tests/support/insert-inspection.ts';
 import { createListing } from '../../../tests/support/listing-factories.ts';
 import { server } from '../../../tests/support/test-server.ts';
+import { setSubscription } from '../accounts/organizations/set-subscription.ts';
 
 async function getListing(user, listing) {
   const client = await createApiClient(server, user);
@@ -40,7 +41,7 @@ describe('getListing', () => {
   it('offers no action while the subscription is canceled', async () => {
     const { orgId, manager } = await createOrganization(server);
     const listing = await createListing(server, { manager });
-    await server.database.query("update organizations set subscription_status = 'canceled' where id = $1", [orgId]);
+    await setSubscription(server, orgId, 'canceled');
 
     expect((await getListing(manager, listing)).actions).toEqual({
       canStartInspection: false,

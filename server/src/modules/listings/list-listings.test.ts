@@ -5,7 +5,7 @@ import { insertInspection } from '../../../tests/support/insert-inspection.ts';
 import { createListing } from '../../../tests/support/listing-factories.ts';
 import { server } from '../../../tests/support/test-server.ts';
 
-async function createListingsNamed(names) {
+async function createClientWithListings(names) {
   const { manager } = await createOrganization(server);
   for (const name of names) await createListing(server, { manager, name, rooms: [] });
   return createApiClient(server, manager);
@@ -17,13 +17,13 @@ function getNames(response) {
 
 describe('listListings', () => {
   it('sorts numbers by value and ignores case', async () => {
-    const client = await createListingsNamed(['Room 10', 'attic', 'Room 9', 'Suite']);
+    const client = await createClientWithListings(['Room 10', 'attic', 'Room 9', 'Suite']);
 
     expect(getNames(await client.get('/listings'))).toEqual(['attic', 'Room 9', 'Room 10', 'Suite']);
   });
 
   it('continues from a cursor in natural order', async () => {
-    const client = await createListingsNamed(['Room 100', 'Room 10', 'Room 9', 'Room 8']);
+    const client = await createClientWithListings(['Room 100', 'Room 10', 'Room 9', 'Room 8']);
     const firstPage = await client.get('/listings').query({ limit: 2 });
 
     const secondPage = await client.get('/listings').query({ limit: 2, cursor: firstPage.body.nextCursor });
@@ -39,7 +39,7 @@ describe('listListings', () => {
     { search: '_', expected: ['Sea_Loft'] },
     { search: '  ', expected: ['100% View', 'Cabaña', 'Sea_Loft'] },
   ])('finds $expected for search=$search', async ({ search, expected }) => {
-    const client = await createListingsNamed(['Cabaña', '100% View', 'Sea_Loft']);
+    const client = await createClientWithListings(['Cabaña', '100% View', 'Sea_Loft']);
 
     expect(getNames(await client.get('/listings').query({ search }))).toEqual(expected);
   });
@@ -93,7 +93,7 @@ describe('listListings', () => {
   });
 
   it('returns nulls for a listing without photos or inspections', async () => {
-    const client = await createListingsNamed(['Attic']);
+    const client = await createClientWithListings(['Attic']);
 
     const response = await client.get('/listings');
 

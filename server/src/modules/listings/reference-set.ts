@@ -5,10 +5,6 @@ export function isReferenceSetComplete(rooms: SnapshotRoom[]): boolean {
   return rooms.length > 0 && rooms.every((room) => room.shots.length > 0);
 }
 
-export function getShots(rooms: SnapshotRoom[]): SnapshotShot[] {
-  return rooms.flatMap((room) => room.shots);
-}
-
 export function getCoverPhoto(rooms: SnapshotRoom[]): SnapshotShot | null {
-  return getShots(rooms)[0] ?? null;
+  return rooms.flatMap((room) => room.shots)[0] ?? null;
 }

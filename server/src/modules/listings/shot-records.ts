@@ -7,7 +7,7 @@ import type { StoredPhoto } from '../media/schemas.ts';
 export type ShotRecord = typeof referenceShots.$inferSelect;
 
 /** A check photo that a Manager keeps as a reference of its shot. */
-export interface PromotedPhoto extends StoredPhoto {
+interface PromotedPhoto extends StoredPhoto {
   referenceShotId: string;
   /** Homography from the shot's reference to this photo. */
   transform: number[];

@@ -6,6 +6,7 @@ import { getOnlyRow } from '../../db/query-helpers.ts';
 import { listings, referenceShots, referenceSnapshots, rooms, type SnapshotRoom } from '../../db/schema/index.ts';
 import type { TransactionContext } from '../../dependencies.ts';
 import { getListingScope, type ListingRecord } from './listing-records.ts';
+import { buildCurrentShotCondition } from './shot-records.ts';
 
 export async function readSnapshotRooms(tx: Transaction, snapshotId: string): Promise<SnapshotRoom[]> {
   return getOnlyRow(await tx.select().from(referenceSnapshots).where(eq(referenceSnapshots.id, snapshotId))).rooms;
@@ -21,7 +22,7 @@ async function buildSnapshotRooms(tx: Transaction, listingId: string): Promise<S
   const shotRows = await tx
     .select({ roomId, shot: { id, caption, mediaKey, width, height, ignoreRegions } })
     .from(referenceShots)
-    .where(and(eq(referenceShots.listingId, listingId), isNull(referenceShots.deletedAt)))
+    .where(buildCurrentShotCondition(listingId))
     .orderBy(referenceShots.sortOrder);
 
   return roomRows.map((room) => ({

@@ -51,7 +51,7 @@ export async function createReportShare(context: RequestContext, input: ReportIn
   return { ...share, url: `${settings.publicUrl}/r/${token}` };
 }
 
-/** Lists the links that still work, newest first. */
+/** Lists the links that are neither expired nor revoked, newest first. */
 export async function listReportShares({ tx, clock }: RequestContext, inspectionId: string): Promise<ReportShare[]> {
   const visibleRowCount = await tx.$count(inspections, eq(inspections.id, inspectionId));
   if (visibleRowCount === 0) throw new NotFoundError('inspectionId', inspectionId);

@@ -13,7 +13,7 @@ function getLatestPhoto(inspection) {
   return inspection.roomChecks[0].shots[0].latestPhoto;
 }
 
-function acceptAndRemember({ managerClient, inspection, roomCheckPath }) {
+function acceptAndRememberPhoto({ managerClient, inspection, roomCheckPath }) {
   return managerClient
     .post(`${roomCheckPath}/acceptance`)
     .send({ expectedRevision: inspection.revision, rememberedPhotoIds: [getLatestPhoto(inspection).id] });
@@ -27,7 +27,7 @@ function promotePhoto({ managerClient, inspection }) {
 
 it('passes a photo that matches a remembered one', async () => {
   const scenario = await createReviewScenario(server, 'flagged');
-  await acceptAndRemember(scenario).expect(204);
+  await acceptAndRememberPhoto(scenario).expect(204);
 
   const inspection = await createSubmittedInspection(server, { ...scenario, defectViews: [scenario.shot.view] });
 
@@ -40,7 +40,7 @@ it('passes a photo that matches a remembered one', async () => {
 
 it('uses no additional reference for a photo that passes against the main one', async () => {
   const scenario = await createReviewScenario(server, 'flagged');
-  await acceptAndRemember(scenario).expect(204);
+  await acceptAndRememberPhoto(scenario).expect(204);
 
   const inspection = await createSubmittedInspection(server, scenario);
 
@@ -50,7 +50,7 @@ it('uses no additional reference for a photo that passes against the main one', 
 it('returns 409 when remembering a photo of another view', async () => {
   vi.spyOn(server.imageComparer, 'compareImages').mockResolvedValue(VIEW_MISMATCH_RESULT);
 
-  const response = await acceptAndRemember(await createReviewScenario(server, 'flagged'));
+  const response = await acceptAndRememberPhoto(await createReviewScenario(server, 'flagged'));
 
   expect(response.body.code).toBe('photo_not_eligible');
 });
@@ -58,14 +58,14 @@ it('returns 409 when remembering a photo of another view', async () => {
 it('returns 409 when remembering a photo whose comparison failed', async () => {
   vi.spyOn(server.imageComparer, 'compareImages').mockRejectedValue(new Error('out of memory'));
 
-  const response = await acceptAndRemember(await createReviewScenario(server, 'flagged'));
+  const response = await acceptAndRememberPhoto(await createReviewScenario(server, 'flagged'));
 
   expect(response.body.code).toBe('photo_not_eligible');
 });
 
 it('compares later inspections with a promoted photo', async () => {
   const scenario = await createReviewScenario(server, 'flagged');
-  await acceptAndRemember(scenario).expect(204);
+  await acceptAndRememberPhoto(scenario).expect(204);
   await approveInspection(server, scenario);
 
   await promotePhoto(scenario).expect(204);

@@ -22,7 +22,7 @@ export const promoteCheckPhotosSchema = z.object({
     .max(MAX_ROOMS_PER_LISTING * MAX_SHOTS_PER_ROOM),
 });
 
-export const approvalSchema = revisionInputSchema.extend({ inspectionId: idSchema });
+const approvalSchema = revisionInputSchema.extend({ inspectionId: idSchema });
 export const approveInspectionsSchema = z.object({ approvals: z.array(approvalSchema).max(MAX_BATCH_APPROVAL_COUNT) });
 
 export const batchApprovalResultSchema = z.object({
@@ -32,7 +32,7 @@ export const batchApprovalResultSchema = z.object({
     .meta({ description: 'Inspections that changed after they were listed, and still await approval.' }),
 });
 
-export const reviewCategorySchema = z
+const reviewCategorySchema = z
   .enum(['needs_decision', 'all_passed', 'waiting_for_retake'])
   .meta({ id: 'ReviewCategory' });
 export const reviewQueueQuerySchema = pageQuerySchema.extend({ category: reviewCategorySchema });
