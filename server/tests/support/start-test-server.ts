@@ -16,7 +16,6 @@ import { createBoss, createJobQueue } from '../../src/jobs/job-queue.ts';
 import { runNextJob } from '../../src/jobs/job-runner.ts';
 import type { Job } from '../../src/jobs/job.ts';
 import { createLogger } from '../../src/logger.ts';
-import { allJobs } from '../../src/modules/index.ts';
 
 interface TestServerOptions {
   /** A temporary database, which `stop` drops. */
