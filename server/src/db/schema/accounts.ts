@@ -18,6 +18,7 @@ import {
   definePolicies,
   hasAdminRole,
   hasManagerRole,
+  hasScopeAll,
   isInOrganization,
 } from './policies.ts';
 
@@ -84,7 +85,8 @@ export const users = pgTable(
     ...definePolicies({
       select: isInOrganization,
       insert: sql`${isInOrganization} and ${hasAdminRole}`,
-      update: sql`${isInOrganization} and (id = ${currentUserId} or ${hasManagerRole})`,
+      // The condition applies to the new row too, so a Reporter cannot change their own role or scope.
+      update: sql`${isInOrganization} and (${hasManagerRole} or (id = ${currentUserId} and role = 'reporter' and scope_all = ${hasScopeAll}))`,
     }),
   ],
 );

@@ -9,10 +9,11 @@ export const currentUserId = sql`(select current_setting('app.user_id')::uuid)`;
 export const currentOrgId = sql`(select current_setting('app.org_id')::uuid)`;
 export const hasManagerRole = sql`(select current_setting('app.role') in ('manager', 'admin'))`;
 export const hasAdminRole = sql`(select current_setting('app.role') = 'admin')`;
+export const hasScopeAll = sql`(select current_setting('app.scope_all')::boolean)`;
 export const isInOrganization = sql`org_id = ${currentOrgId}`;
 
 export function buildScopeCondition(listingIdColumn: 'id' | 'listing_id'): SQL {
-  return sql`${isInOrganization} and ((select current_setting('app.scope_all')::boolean) or ${sql.raw(listingIdColumn)} in (select listing_id from listing_access where user_id = ${currentUserId}))`;
+  return sql`${isInOrganization} and (${hasScopeAll} or ${sql.raw(listingIdColumn)} in (select listing_id from listing_access where user_id = ${currentUserId}))`;
 }
 
 export const isInScope = buildScopeCondition('listing_id');
