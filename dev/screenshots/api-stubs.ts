@@ -10,15 +10,15 @@ const API_HEADERS = {
 
 /** Each applies to every later request of the page for that operation. */
 export interface ApiStubs {
-  /** Answers without reaching the server, so that a write changes no data. */
+  /** Responds without reaching the server, so that a write changes no data. */
   stubResponse<Id extends OperationId>(operationId: Id, body: ApiResponse<Id>): Promise<void>;
-  /** Changes the server's real answer. */
+  /** Changes the server's real response. */
   editResponse<Id extends OperationId>(
     operationId: Id,
     editBody: (body: ApiResponse<Id>) => ApiResponse<Id>,
   ): Promise<void>;
   failOperation(operationId: OperationId, status?: number, code?: string): Promise<void>;
-  /** Never answers. */
+  /** Never responds. */
   delayOperation(operationId: OperationId): Promise<void>;
   /** Fails every API request as a network error. */
   disconnectApi(): Promise<void>;

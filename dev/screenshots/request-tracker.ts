@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Page, Request } from 'playwright-core';
 
 // Longer than a search field's debounce and a sheet's animation.
-const QUIET_PERIOD_MS = 500;
+const IDLE_PERIOD_MS = 500;
 const TIMEOUT_MS = 15_000;
 
 interface RequestTracker {
@@ -29,7 +29,7 @@ export function trackRequests(page: Page): RequestTracker {
   async function waitForIdle(): Promise<void> {
     lastActivityAt = Date.now();
     const deadline = Date.now() + TIMEOUT_MS;
-    while (Date.now() < deadline && (runningRequests.size > 0 || Date.now() - lastActivityAt < QUIET_PERIOD_MS)) {
+    while (Date.now() < deadline && (runningRequests.size > 0 || Date.now() - lastActivityAt < IDLE_PERIOD_MS)) {
       await sleep(100);
       // A page that is still rendering has not sent its next request yet.
       await page.evaluate('new Promise(requestAnimationFrame)');

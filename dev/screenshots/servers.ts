@@ -7,7 +7,7 @@ async function areServersListening(): Promise<boolean> {
   return results.every(({ status }) => status === 'fulfilled');
 }
 
-/** Runs `npm run dev` until both of its servers answer. Returns a function that stops them. */
+/** Runs `npm run dev` until both of its servers respond. Returns a function that stops them. */
 export async function startServers(): Promise<() => void> {
   const { commands, result } = concurrently(['npm:dev'], { raw: true });
   let hasExited = false;

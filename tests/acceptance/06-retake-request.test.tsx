@@ -1,21 +1,13 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
-import { launchApp, relaunchApp } from '@tests/support/acceptance/phone';
+import { launchApp, launchAppAndWaitFor, relaunchApp } from '@tests/support/acceptance/phone';
 import { createReviewScenario } from '@tests/support/acceptance/review-steps';
 import { runServerCommand } from '@tests/support/acceptance/server';
 import { pressButton } from '@tests/support/press-button';
 
 /** Launches the Reporter's app, and waits until the server has its push token. */
 async function launchRegisteredPhone(reporter) {
-  const completedRequests = [];
-  const phone = await launchApp({
-    user: reporter,
-    url: '/retakes',
-    wrapTransport: (transport) => (request) => transport(request).finally(() => completedRequests.push(request)),
-  });
-  await waitFor(() =>
-    expect(completedRequests).toContainEqual(expect.objectContaining({ operationId: 'registerDevice' })),
-  );
+  const phone = await launchAppAndWaitFor(['registerDevice'], { user: reporter, url: '/retakes' });
   await screen.findByText('No retakes');
   return phone;
 }
@@ -31,19 +23,27 @@ async function deliverPush({ pushGateway }) {
   await act(async () => pushGateway.emitNotification(data));
 }
 
-it('moves the inspection to needs_retake, and opens the retake from its notification on a cold launch', async () => {
-  const { manager, reporter, inspection } = await createReviewScenario('flagged');
-  const reporterPhone = await launchRegisteredPhone(reporter);
-
+it('moves the inspection to needs_retake when a Manager requests a retake', async () => {
+  const { manager, inspection } = await createReviewScenario('flagged');
   await launchApp({ user: manager, url: `/inspections/${inspection.id}` });
+
   await pressButton('Request retake of Bedroom');
   await fireEventAsync.changeText(screen.getByLabelText('Reason'), 'Please straighten the duvet.');
   await pressButton('Send request');
 
   expect(await screen.findByText('Needs retake')).toBeOnTheScreen();
-  expect(await runServerCommand('readInspection', inspection)).toMatchObject({ status: 'needs_retake' });
+  expect(await runServerCommand('readInspection', inspection)).toMatchObject({
+    status: 'needs_retake',
+    roomChecks: [{ retakeRequests: [{ status: 'open', reason: 'Please straighten the duvet.' }] }],
+  });
+});
 
+it('opens the retake from its notification on a cold launch', async () => {
+  const { manager, reporter, inspection } = await createReviewScenario('flagged');
+  const reporterPhone = await launchRegisteredPhone(reporter);
+  await runServerCommand('requestRetake', { manager, inspection, reason: 'Please straighten the duvet.' });
   await deliverPush(reporterPhone);
+
   reporterPhone.pushGateway.tapNotification();
   await relaunchApp(reporterPhone);
 

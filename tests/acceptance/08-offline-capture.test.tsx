@@ -71,12 +71,12 @@ it('completes an inspection in airplane mode with a relaunch before each step', 
 });
 
 it('stores each photo once when the first response to every upload is lost', async () => {
-  const answeredPhotoIds = new Set();
+  const uploadedPhotoIds = new Set();
   const { reporter } = await openNewListing({
     wrapTransport: (transport) => async (request) => {
       const response = await transport(request);
-      if (request.operationId !== 'uploadCheckPhoto' || answeredPhotoIds.has(request.path.photoId)) return response;
-      answeredPhotoIds.add(request.path.photoId);
+      if (request.operationId !== 'uploadCheckPhoto' || uploadedPhotoIds.has(request.path.photoId)) return response;
+      uploadedPhotoIds.add(request.path.photoId);
       throw createNetworkError();
     },
   });
@@ -87,7 +87,7 @@ it('stores each photo once when the first response to every upload is lost', asy
   expect(await readInspection(reporter, inspectionId)).toMatchObject(COMPARED_INSPECTION);
 });
 
-it('keeps the photos and the session while hotel Wi-Fi answers 200 with its login page', async () => {
+it('keeps the photos and the session while a captive portal responds 200 with its login page', async () => {
   const portal = await startCaptivePortal();
   const { phone, reporter } = await openNewListing({ wrapTransport: portal.wrapTransport });
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createOrganizationWithListing } from '@tests/support/acceptance/organization';
 import { launchApp } from '@tests/support/acceptance/phone';
 import { runServerCommand } from '@tests/support/acceptance/server';
 import { pressButton } from '@tests/support/press-button';
@@ -6,8 +7,7 @@ import { getPathname } from '@tests/support/render-app';
 import { selectTab } from '@tests/support/session-actions';
 
 async function createCanceledOrganization() {
-  const { orgId, manager, reporter } = await runServerCommand('createOrganization');
-  const listing = await runServerCommand('createListing', { manager, name: 'Harbor Suite' });
+  const { orgId, reporter, listing } = await createOrganizationWithListing();
   await runServerCommand('createSubmittedInspection', { listing, reporter });
   await runServerCommand('setSubscriptionStatus', { orgId, subscriptionStatus: 'canceled' });
   return { reporter, listing };
@@ -25,7 +25,7 @@ it('blocks Start inspection with "Contact your administrator"', async () => {
   expect(getPathname()).toBe(`/listings/${listing.id}`);
 });
 
-it('refuses a start that reaches the server', async () => {
+it('returns 403 for a start that reaches the server', async () => {
   const { reporter, listing } = await createCanceledOrganization();
 
   await expect(runServerCommand('startInspection', { listing, reporter })).rejects.toThrow('403');

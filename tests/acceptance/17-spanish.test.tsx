@@ -1,23 +1,13 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { waitForMail } from '@tests/support/acceptance/mail';
-import { launchApp, relaunchApp } from '@tests/support/acceptance/phone';
+import { launchApp, launchAppAndWaitFor, relaunchApp } from '@tests/support/acceptance/phone';
 import { createReviewScenario } from '@tests/support/acceptance/review-steps';
 import { runServerCommand } from '@tests/support/acceptance/server';
 import { pressButton } from '@tests/support/press-button';
 
 /** Waits until the server has the phone's language and push token. */
-async function launchSpanishPhone(user) {
-  const completedOperationIds = [];
-  const phone = await launchApp({
-    user,
-    languageTag: 'es-MX',
-    wrapTransport: (transport) => (request) =>
-      transport(request).finally(() => completedOperationIds.push(request.operationId)),
-  });
-  await waitFor(() =>
-    expect(completedOperationIds).toEqual(expect.arrayContaining(['updateCurrentUser', 'registerDevice'])),
-  );
-  return phone;
+function launchSpanishPhone(user) {
+  return launchAppAndWaitFor(['updateCurrentUser', 'registerDevice'], { user, languageTag: 'es-MX' });
 }
 
 it('shows finding labels and common retake reasons in Spanish on a Spanish phone', async () => {
@@ -26,7 +16,7 @@ it('shows finding labels and common retake reasons in Spanish on a Spanish phone
   await launchApp({ user: manager, languageTag: 'es-MX', url: `/inspections/${inspection.id}` });
 
   expect(await screen.findByText('Fuera de lugar')).toBeOnTheScreen();
-  await pressButton(/repeti.*Bedroom/i);
+  await pressButton('Pedir repetición de Bedroom');
   expect(await screen.findByText('Haz la cama')).toBeOnTheScreen();
 });
 

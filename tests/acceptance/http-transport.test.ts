@@ -3,7 +3,7 @@ import { startLocalServer } from '@tests/support/acceptance/local-server';
 import { createUserClient } from '@tests/support/acceptance/phone';
 import { runServerCommand } from '@tests/support/acceptance/server';
 
-it('reports a server that never answers as a timeout', async () => {
+it('reports a server that never responds as a timeout', async () => {
   const client = createApiClient(await startLocalServer(() => undefined));
 
   await expect(client.getCurrentUser({}, { timeoutMs: 50 })).rejects.toMatchObject({ kind: 'timeout' });
@@ -22,13 +22,13 @@ it('reports a request whose signal fires as aborted', async () => {
   await expect(client.getCurrentUser({}, { signal: controller.signal })).rejects.toMatchObject({ kind: 'aborted' });
 });
 
-it.each([200, 401, 502])("does not take status %i without the API's header for the API's answer", async (status) => {
+it.each([200, 401, 502])("reports status %i without the API's header as foreign_response", async (status) => {
   const client = createApiClient(await startLocalServer((_request, response) => response.writeHead(status).end('{}')));
 
   await expect(client.getCurrentUser({})).rejects.toMatchObject({ kind: 'foreign_response', status: undefined });
 });
 
-it('reads the problem code of a refused download', async () => {
+it('reads the problem code of a rejected download', async () => {
   const { manager } = await runServerCommand('createOrganization');
   const { rooms } = await runServerCommand('createListing', { manager });
   const client = await createUserClient((await runServerCommand('createOrganization')).manager);

@@ -1,5 +1,6 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
+import { setOnline } from '@tests/support/acceptance/capture-steps';
 import { launchApp } from '@tests/support/acceptance/phone';
 import { runServerCommand } from '@tests/support/acceptance/server';
 import { suppressInteractionManagerWarning } from '@tests/support/interaction-manager-warning';
@@ -16,12 +17,12 @@ it('sets up a listing whose reference shot is captured in airplane mode', async 
   await pressButton('Create room');
   await pressButton('Add reference photo');
 
-  await act(async () => phone.network.setOnline(false));
+  await setOnline(phone, false);
   await pressButton('Bed from doorway');
   await pressButton('Open camera');
   await pressButton('Take photo');
   await screen.findByText('Waiting to upload');
-  await act(async () => phone.network.setOnline(true));
+  await setOnline(phone, true);
   await screen.findByLabelText('Actions for Bed from doorway');
   await pressButton('Back');
 

@@ -50,7 +50,7 @@ it('stays signed in when the response to a token refresh is lost', async () => {
   expect(await screen.findByText('Harbor Suite')).toBeOnTheScreen();
 });
 
-it('stays signed in when hotel Wi-Fi answers a token refresh with its login page', async () => {
+it('stays signed in when a captive portal responds to a token refresh with its login page', async () => {
   const { phone, faults } = await launchReporterApp();
   faults.set('refreshSession', await startLocalServer((_request, response) => response.end('<h1>Hotel Wi-Fi</h1>')));
   await relaunchWithExpiredToken(phone);

@@ -1,16 +1,14 @@
-import { act } from '@testing-library/react-native';
-
 import { InspectionReview } from '@/features/review/inspection-review';
 import type { Schemas } from '@/lib/api';
 
-import { emitAppState } from './app-state';
+import { refetchQueries } from './app-state';
 import { renderWithProviders, type RenderOptions } from './render-with-providers';
 import type { TestServices } from './test-services';
 
 interface RenderedReview {
   apiClient: TestServices['apiClient'];
   onContinue: jest.Mock;
-  /** Changes the server's answer, and makes the screen refetch it. */
+  /** Changes the server's response, and makes the screen refetch it. */
   updateInspection(inspection: Schemas['Inspection']): Promise<void>;
 }
 
@@ -29,10 +27,7 @@ export async function renderReview(
 
   async function updateInspection(nextInspection: Schemas['Inspection']): Promise<void> {
     services.apiClient.getInspection.mockResolvedValue(nextInspection);
-    await act(async () => {
-      emitAppState('background');
-      emitAppState('active');
-    });
+    await refetchQueries();
   }
 
   return { apiClient: services.apiClient, onContinue, updateInspection };

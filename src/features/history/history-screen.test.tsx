@@ -1,6 +1,6 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
-import { createProblemError } from '@dev/fakes/fake-api-client';
+import { createNetworkError, createProblemError } from '@dev/fakes/fake-api-client';
 import { createInspection, createInspectionSummary, createPage } from '@tests/support/fixtures/review';
 import { pressButton } from '@tests/support/press-button';
 import { renderApp } from '@tests/support/render-app';
@@ -49,6 +49,17 @@ it('appends the next page at the end of the list', async () => {
 
   expect(await screen.findByText('Dune Cottage')).toBeOnTheScreen();
   expect(screen.getByText('Harbor Suite')).toBeOnTheScreen();
+});
+
+it('shows the failure to load the next page', async () => {
+  await renderHistory(async ({ query }) => {
+    if (query.cursor) throw createNetworkError();
+    return { items: [createInspectionSummary()], nextCursor: 'page-2' };
+  });
+
+  await fireEventAsync(await screen.findByText('Harbor Suite'), 'endReached');
+
+  expect(await screen.findByText("Can't reach the server.")).toBeOnTheScreen();
 });
 
 it('shows the empty state when there are no inspections', async () => {

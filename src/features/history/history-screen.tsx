@@ -12,7 +12,8 @@ import { useFormat } from '@/lib/format';
 import { useIsManager } from '@/lib/session';
 import { SubscriptionBanner } from '@/lib/subscription';
 import { QueryFallback } from '@/lib/ui/query-fallback';
-import { useDebouncedValue } from '@/lib/ui/use-debounced-value';
+import { StaleDataCallout } from '@/lib/ui/stale-data-callout';
+import { useSearch } from '@/lib/ui/use-search';
 
 import { HistoryEmptyState } from './history-empty-state';
 import type { HistoryFilter } from './history-filter';
@@ -24,10 +25,9 @@ export function HistoryScreen(): ReactElement {
   const isManager = useIsManager();
   const isFocused = useIsFocused();
   const selection = useInspectionSelection();
-  const [searchText, setSearchText] = useState('');
+  const { searchText, setSearchText, search } = useSearch();
   const [filter, setFilter] = useState<HistoryFilter>({});
 
-  const search = useDebouncedValue(searchText.trim()) || undefined;
   const params = { search, status: filter.status, reporterId: filter.reporter?.id, ...filter.dateRange };
   // A tab stays mounted, so enabling the query on focus is what reloads the list when the user returns.
   const query = useApiPages('listInspections', { query: params }, { enabled: isFocused });
@@ -55,6 +55,7 @@ export function HistoryScreen(): ReactElement {
           header={
             <>
               <SubscriptionBanner />
+              {query.items.length > 0 && <StaleDataCallout query={query} />}
               <SearchField
                 value={searchText}
                 onChangeText={setSearchText}

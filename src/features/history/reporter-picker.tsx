@@ -1,9 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PersonPickerSheet } from '@/features/review/person-picker-sheet';
 import { useApiPages, type Schemas } from '@/lib/api';
-import { useDebouncedValue } from '@/lib/ui/use-debounced-value';
+import { useSearch } from '@/lib/ui/use-search';
 
 interface ReporterPickerProps {
   isOpen: boolean;
@@ -13,17 +13,8 @@ interface ReporterPickerProps {
 
 export function ReporterPicker(sheetProps: ReporterPickerProps): ReactElement {
   const { t } = useTranslation();
-  const [search, setSearch] = useState('');
-  const debouncedSearch = useDebouncedValue(search);
-  const query = useApiPages('listUsers', { query: { search: debouncedSearch } }, { enabled: sheetProps.isOpen });
+  const searchState = useSearch();
+  const query = useApiPages('listUsers', { query: { search: searchState.search } }, { enabled: sheetProps.isOpen });
 
-  return (
-    <PersonPickerSheet
-      title={t('history.person')}
-      query={query}
-      search={search}
-      onSearchChange={setSearch}
-      {...sheetProps}
-    />
-  );
+  return <PersonPickerSheet title={t('history.person')} query={query} searchState={searchState} {...sheetProps} />;
 }

@@ -14,7 +14,7 @@ interface ReportLinkRowProps {
 export function ReportLinkRow({ share, timezone }: ReportLinkRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const revocation = useApiMutation('revokeReportShare', {
+  const revokeMutation = useApiMutation('revokeReportShare', {
     onSuccess: () => showToast(t('reports.revoked')),
     onError: showErrorToast,
   });
@@ -30,7 +30,7 @@ export function ReportLinkRow({ share, timezone }: ReportLinkRowProps): ReactEle
       confirmLabel: t('reports.revokeConfirm'),
       isDestructive: true,
     });
-    if (isConfirmed) revocation.mutate({ path: { reportShareId: share.id } });
+    if (isConfirmed) revokeMutation.mutate({ path: { reportShareId: share.id } });
   }
 
   return (
@@ -45,7 +45,7 @@ export function ReportLinkRow({ share, timezone }: ReportLinkRowProps): ReactEle
           variant="critical"
           label={t('reports.revoke')}
           accessibilityLabel={t('reports.revokeLabel', { expiry })}
-          isLoading={revocation.isPending}
+          isLoading={revokeMutation.isPending}
           onPress={() => void revokeLink()}
         />
       }

@@ -1,7 +1,8 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { createNetworkError } from '@dev/fakes/fake-api-client';
-import { createApprovedInspection, createProblemReport, DANA } from '@tests/support/fixtures/review';
+import { DANA } from '@tests/support/fixtures/people';
+import { createApprovedInspection, createProblemReport } from '@tests/support/fixtures/review';
 import { pressButton } from '@tests/support/press-button';
 import { renderWithProviders } from '@tests/support/render-with-providers';
 

@@ -9,7 +9,7 @@ import { setWindowWidth } from '@tests/support/window-size';
 const BATHROOM_RETAKE = createBedroomRetake({ id: 'retake-2', room: BATHROOM, reason: 'Straighten the bath mat.' });
 
 function renderInbox(items, options = {}) {
-  const listRetakeRequests = async () => ({ items, nextCursor: null, totalCount: items.length });
+  const listRetakeRequests = async () => ({ items, nextCursor: null });
   return renderApp({ url: '/retakes', role: 'reporter', api: { listRetakeRequests }, ...options });
 }
 
@@ -26,6 +26,18 @@ describe('inbox', () => {
 
     await screen.findByText('Straighten the bath mat.');
     expect(screen.getByRole('tab', { name: 'Retakes' })).toHaveTextContent(/2/);
+  });
+
+  it('lists the requests of every page', async () => {
+    const listRetakeRequests = async ({ query }) =>
+      query.cursor === 'page-2'
+        ? { items: [BATHROOM_RETAKE], nextCursor: null }
+        : { items: [createBedroomRetake()], nextCursor: 'page-2' };
+
+    await renderApp({ url: '/retakes', role: 'reporter', api: { listRetakeRequests } });
+
+    expect(await screen.findByText('Straighten the bath mat.')).toBeOnTheScreen();
+    expect(screen.getByText('The bed still needs making.')).toBeOnTheScreen();
   });
 
   it('opens the camera for the room', async () => {

@@ -1,16 +1,17 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
-import { createProblemError } from '@dev/fakes/fake-api-client';
+import { createNetworkError, createProblemError } from '@dev/fakes/fake-api-client';
+import { refetchQueries } from '@tests/support/app-state';
+import { createCheckPhoto, createFinding } from '@tests/support/fixtures/check-photos';
+import { MARTA } from '@tests/support/fixtures/people';
 import {
   createApprovedInspection,
-  createCheckPhoto,
-  createFinding,
   createInspection,
   createInspectionWithPhotos,
   createPassedRoomCheck,
   createProblemReport,
   createRoomCheck,
-  MARTA,
   NO_INSPECTION_ACTIONS,
   NO_ROOM_ACTIONS,
 } from '@tests/support/fixtures/review';
@@ -38,6 +39,31 @@ describe('summary', () => {
     });
 
     expect(await screen.findByText('No access')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [{ flaggedRoomCount: 2 }, 'Submitted, 2 flagged'],
+    [{ status: 'in_progress', discardedAt: '2025-03-04T18:00:00Z' }, 'Discarded'],
+  ])('announces a change to %j as "%s"', async (overrides, expectedMessage) => {
+    const { updateInspection } = await renderReview(createInspection());
+    await screen.findByText('Bedroom');
+
+    await updateInspection(createInspection(overrides));
+
+    await waitFor(() => expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expectedMessage));
+  });
+
+  it.each([
+    ['a network error', createNetworkError(), "Can't reach the server."],
+    ['status 500', createProblemError(500, 'internal_error'), "Couldn't refresh."],
+  ])('marks the inspection as stale after a refetch fails with %s', async (_, error, expectedTitle) => {
+    const { apiClient } = await renderReview(createInspection());
+    await screen.findByText('Bedroom');
+    apiClient.getInspection.mockRejectedValue(error);
+
+    await refetchQueries();
+
+    expect(await screen.findByText(`${expectedTitle} This may be out of date.`)).toBeOnTheScreen();
   });
 
   it('offers no action that the server does not allow', async () => {
@@ -98,7 +124,7 @@ describe('rooms', () => {
 
   it.each([
     [true, 'The comparison failed and is being tried again.'],
-    [false, 'These photos couldn’t be compared, so a manager decides by eye.'],
+    [false, "These photos couldn't be compared, so a manager decides by eye."],
   ])('explains a failed comparison with isRetryPending=%s', async (isRetryPending, expectedText) => {
     await renderReview(
       createInspectionWithPhotos(

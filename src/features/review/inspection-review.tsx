@@ -5,6 +5,7 @@ import { Screen, ScreenScrollView } from '@/design';
 import { ShareReportButton } from '@/features/reports/share-report-button';
 import { SubscriptionBanner, useIsReadOnly } from '@/lib/subscription';
 import { QueryView } from '@/lib/ui/query-view';
+import { StaleDataCallout } from '@/lib/ui/stale-data-callout';
 
 import { DecisionProvider } from './decisions/decision-provider';
 import { InspectionOverview } from './overview/inspection-overview';
@@ -35,6 +36,7 @@ export function InspectionReview({ inspectionId, onContinue }: InspectionReviewP
           <DecisionProvider>
             <ScreenScrollView onRefresh={query.refetch}>
               {isReadOnly && <SubscriptionBanner />}
+              <StaleDataCallout query={query} />
               <InspectionOverview inspection={inspection} />
             </ScreenScrollView>
             <ReviewActionBar inspection={inspection} onContinue={onContinue} />

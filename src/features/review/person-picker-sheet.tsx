@@ -6,14 +6,16 @@ import { Avatar, EmptyState, SearchField, Sheet, SheetList, ToggleRow } from '@/
 import type { Schemas } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { QueryFallback, type QueryState } from '@/lib/ui/query-fallback';
+import type { SearchState } from '@/lib/ui/use-search';
 
 interface PersonPickerSheetProps {
   title: string;
   isOpen: boolean;
   onClose: () => void;
-  query: QueryState & { isSuccess: boolean; items: Schemas['Person'][]; loadMore: () => void };
-  search: string;
-  onSearchChange: (search: string) => void;
+  query: QueryState & { isSuccess: boolean; items: (Schemas['Person'] & { email?: string })[]; loadMore: () => void };
+  searchState: SearchState;
+  /** Rendered above the first person. */
+  header?: ReactElement;
   selectedId?: string;
   onSelect: (person: Schemas['Person']) => void;
 }
@@ -23,8 +25,8 @@ export function PersonPickerSheet({
   isOpen,
   onClose,
   query,
-  search,
-  onSearchChange,
+  searchState: { searchText, setSearchText },
+  header,
   selectedId,
   onSelect,
 }: PersonPickerSheetProps): ReactElement {
@@ -37,9 +39,10 @@ export function PersonPickerSheet({
   }
 
   return (
-    <Sheet title={title} isOpen={isOpen} onClose={onClose} onClosed={() => onSearchChange('')} isScrollable={false}>
-      <SearchField value={search} onChangeText={onSearchChange} placeholder={t('review.people.search')} />
+    <Sheet title={title} isOpen={isOpen} onClose={onClose} onClosed={() => setSearchText('')} isScrollable={false}>
+      <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('review.people.search')} />
       <SheetList
+        ListHeaderComponent={header}
         data={query.items}
         keyExtractor={({ id }) => id}
         onEndReached={query.loadMore}
@@ -47,6 +50,7 @@ export function PersonPickerSheet({
           <ToggleRow
             control="radio"
             title={format.formatPersonName(item)}
+            detail={item.email}
             leading={<Avatar name={format.formatPersonName(item)} />}
             value={item.id === selectedId}
             onChange={() => selectPerson(item)}

@@ -19,8 +19,8 @@ export function DeletionSheet({ isOpen, onClose }: { isOpen: boolean; onClose: (
   const { t } = useTranslation();
   const services = useServices();
   const { isLastAdministrator } = useCurrentUser();
-  const [successor, setSuccessor] = useState<Schemas['User']>();
-  const deletion = useApiMutation('requestDataDeletion', {
+  const [successor, setSuccessor] = useState<Schemas['Person']>();
+  const requestMutation = useApiMutation('requestDataDeletion', {
     async onSuccess(user) {
       onClose();
       await saveSessionUser(services, user);
@@ -36,12 +36,12 @@ export function DeletionSheet({ isOpen, onClose }: { isOpen: boolean; onClose: (
         <Button
           label={t('settings.deletion.confirm')}
           variant="criticalSolid"
-          isLoading={deletion.isPending}
-          onPress={() => deletion.mutate({ body: { successorId: successor?.id } })}
+          isLoading={requestMutation.isPending}
+          onPress={() => requestMutation.mutate({ body: { successorId: successor?.id } })}
         />
       }
     >
-      {deletion.isError && <Callout tone="critical" message={getErrorMessage(deletion.error)} />}
+      {requestMutation.isError && <Callout tone="critical" message={getErrorMessage(requestMutation.error)} />}
       {isLastAdministrator && <SuccessorField successor={successor} onChange={setSuccessor} />}
       <RowGroup>
         {EFFECTS.map(({ name, icon }) => (

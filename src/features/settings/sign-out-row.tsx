@@ -14,14 +14,14 @@ export function SignOutRow(): ReactElement {
   const [isSigningOut, setIsSigningOut] = useState(false);
 
   async function confirmSignOut(): Promise<void> {
-    const question = hasUnsentWork
+    const dialogTexts = hasUnsentWork
       ? {
           title: t('settings.signOut.unsentTitle', { count: unsentPhotoCount }),
           message: t('settings.signOut.unsentMessage'),
         }
       : { title: t('settings.signOut.title'), message: t('settings.signOut.message') };
 
-    if (await confirmAction({ ...question, confirmLabel: t('settings.signOut.action') })) {
+    if (await confirmAction({ ...dialogTexts, confirmLabel: t('settings.signOut.action') })) {
       setIsSigningOut(true);
       await signOut(services);
     }

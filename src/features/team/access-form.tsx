@@ -26,7 +26,7 @@ export function AccessForm({ user }: { user: Schemas['User'] }): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const canEdit = !useIsReadOnly() && user.actions.canAssignListings;
   const { allowLeave } = useDiscardGuard(draft.isDirty);
-  const update = useApiMutation('updateUserAccess', { onSuccess: () => showToast(t('team.access.saved')) });
+  const saveMutation = useApiMutation('updateUserAccess', { onSuccess: () => showToast(t('team.access.saved')) });
 
   function leaveScreen(): void {
     allowLeave();
@@ -34,7 +34,7 @@ export function AccessForm({ user }: { user: Schemas['User'] }): ReactElement {
   }
 
   function saveAccess(): void {
-    update.mutate({ path: { userId: user.id }, body: draft.change }, { onSuccess: leaveScreen });
+    saveMutation.mutate({ path: { userId: user.id }, body: draft.change }, { onSuccess: leaveScreen });
   }
 
   return (
@@ -55,11 +55,11 @@ export function AccessForm({ user }: { user: Schemas['User'] }): ReactElement {
         )}
       </ScreenScrollView>
       {canEdit && (
-        <ActionBar error={update.error ? getErrorMessage(update.error) : undefined}>
+        <ActionBar error={saveMutation.error ? getErrorMessage(saveMutation.error) : undefined}>
           <Button
             label={t('common.save')}
             disabled={!draft.isDirty}
-            isLoading={update.isPending}
+            isLoading={saveMutation.isPending}
             onPress={saveAccess}
           />
         </ActionBar>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Chip, EmptyState, Row, SearchField, Sheet, SheetList, Stack, ToggleRow } from '@/design';
 import { useApiPages } from '@/lib/api';
 import { QueryFallback } from '@/lib/ui/query-fallback';
-import { useDebouncedValue } from '@/lib/ui/use-debounced-value';
+import { useSearch } from '@/lib/ui/use-search';
 import { describeScope } from './describe-scope';
 import type { AccessDraft } from './use-access-draft';
 
@@ -17,10 +17,9 @@ interface ListingPickerSheetProps {
 
 export function ListingPickerSheet({ userId, draft, isOpen, onClose }: ListingPickerSheetProps): ReactElement {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
+  const { searchText, setSearchText, search } = useSearch();
   const [isChosenOnly, setIsChosenOnly] = useState(false);
-  const search = useDebouncedValue(searchText);
-  const listings = useApiPages(
+  const query = useApiPages(
     'listUserListings',
     { path: { userId }, query: { search, isChosen: isChosenOnly ? 'true' : undefined } },
     { enabled: isOpen },
@@ -44,7 +43,7 @@ export function ListingPickerSheet({ userId, draft, isOpen, onClose }: ListingPi
         </Row>
       </Stack>
       <SheetList
-        data={listings.items}
+        data={query.items}
         keyExtractor={(listing) => listing.id}
         renderItem={({ item }) => (
           <ToggleRow
@@ -55,13 +54,13 @@ export function ListingPickerSheet({ userId, draft, isOpen, onClose }: ListingPi
           />
         )}
         ListEmptyComponent={
-          listings.isSuccess ? (
+          query.isSuccess ? (
             <EmptyState icon={SearchX} title={t('team.access.noListings')} />
           ) : (
-            <QueryFallback query={listings} />
+            <QueryFallback query={query} />
           )
         }
-        onEndReached={listings.loadMore}
+        onEndReached={query.loadMore}
       />
     </Sheet>
   );

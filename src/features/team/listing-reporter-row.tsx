@@ -15,7 +15,7 @@ export function ListingReporterRow({ listingId, reporter }: ListingReporterRowPr
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const isReadOnly = useIsReadOnly();
-  const update = useApiMutation('updateUserAccess', {
+  const saveMutation = useApiMutation('updateUserAccess', {
     // Awaiting the new list keeps the mutation pending, so the switch does not return to its old position meanwhile.
     onSuccess: () => queryClient.invalidateQueries({ queryKey: ['listListingUsers'] }),
     onError: showErrorToast,
@@ -23,9 +23,9 @@ export function ListingReporterRow({ listingId, reporter }: ListingReporterRowPr
   const rowProps = { leading: <Avatar name={reporter.displayName} size={44} />, title: reporter.displayName };
 
   function saveAccess(hasAccess: boolean): void {
-    if (!update.isPending) {
+    if (!saveMutation.isPending) {
       const body = hasAccess ? { addListingIds: [listingId] } : { removeListingIds: [listingId] };
-      update.mutate({ path: { userId: reporter.id }, body });
+      saveMutation.mutate({ path: { userId: reporter.id }, body });
     }
   }
 
@@ -38,7 +38,7 @@ export function ListingReporterRow({ listingId, reporter }: ListingReporterRowPr
       {...rowProps}
       control="switch"
       detail={reporter.email}
-      value={update.isPending ? update.variables.body.addListingIds !== undefined : reporter.hasAccess}
+      value={saveMutation.isPending ? saveMutation.variables.body.addListingIds !== undefined : reporter.hasAccess}
       disabled={isReadOnly || !reporter.canChangeAccess}
       onChange={saveAccess}
     />

@@ -6,25 +6,20 @@ import type { Transport } from '@/lib/api/api-client';
 import { pressButton } from '../press-button';
 import { getPathname } from '../render-app';
 import type { FakeDeviceServices } from '../test-services';
+import {
+  createOrganizationWithListing,
+  type OrganizationWithListing,
+  type TestRoom,
+  type TestUser,
+} from './organization';
 import { createUserClient, launchApp } from './phone';
-import { runServerCommand } from './server';
-
-interface TestUser {
-  id: string;
-  email: string;
-  password: string;
-}
 
 interface CaptureOptions {
-  rooms?: { name: string; views: string[] }[];
+  rooms?: TestRoom[];
   wrapTransport?: (transport: Transport) => Transport;
 }
 
-interface CaptureScenario {
-  orgId: string;
-  manager: TestUser;
-  reporter: TestUser;
-  listingId: string;
+interface CaptureScenario extends OrganizationWithListing {
   phone: FakeDeviceServices;
 }
 
@@ -46,18 +41,12 @@ export async function openNewListing({
   rooms = TWO_ROOMS,
   wrapTransport,
 }: CaptureOptions = {}): Promise<CaptureScenario> {
-  const organization =
-    await runServerCommand<Pick<CaptureScenario, 'orgId' | 'manager' | 'reporter'>>('createOrganization');
-  const { manager, reporter } = organization;
-  const { id: listingId } = await runServerCommand<{ id: string }>('createListing', {
-    manager,
-    name: 'Harbor Suite',
-    rooms,
-  });
+  const organization = await createOrganizationWithListing(rooms);
+  const { reporter, listing } = organization;
 
-  const phone = await launchApp({ user: reporter, url: `/listings/${listingId}`, wrapTransport });
+  const phone = await launchApp({ user: reporter, url: `/listings/${listing.id}`, wrapTransport });
   await waitFor(() => expect(listFiles(phone, 'references')).toHaveLength(rooms.flatMap(({ views }) => views).length));
-  return { ...organization, listingId, phone };
+  return { ...organization, phone };
 }
 
 /** Starts an inspection from the listing's screen, and resolves with its id. */

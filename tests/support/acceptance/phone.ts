@@ -1,5 +1,5 @@
-import { cleanupAsync } from '@testing-library/react-native';
-import { createApiClient, type ApiClient, type Transport } from '@/lib/api/api-client';
+import { cleanupAsync, waitFor } from '@testing-library/react-native';
+import { createApiClient, type ApiClient, type OperationId, type Transport } from '@/lib/api/api-client';
 import { createHttpTransport } from '@/lib/api/http-transport';
 import { i18n } from '@/lib/i18n';
 import { createAuthenticatedClient, useSessionStore } from '@/lib/session';
@@ -53,5 +53,23 @@ export async function launchApp(options: LaunchOptions = {}): Promise<FakeDevice
     await writeSession(phone, createSession(response));
   }
   await relaunchApp(phone, url);
+  return phone;
+}
+
+/** Starts the app, and waits until a request has succeeded for each of `operationIds`. */
+export async function launchAppAndWaitFor(
+  operationIds: OperationId[],
+  options: LaunchOptions,
+): Promise<FakeDeviceServices> {
+  const completedIds: OperationId[] = [];
+  const phone = await launchApp({
+    ...options,
+    wrapTransport: (transport) => async (request) => {
+      const response = await transport(request);
+      completedIds.push(request.operationId);
+      return response;
+    },
+  });
+  await waitFor(() => expect(completedIds).toEqual(expect.arrayContaining(operationIds)));
   return phone;
 }

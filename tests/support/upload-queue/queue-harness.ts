@@ -12,7 +12,7 @@ import { createFakeKeyValueStorage } from '@dev/fakes/fake-key-value-storage';
 
 import { BED_SHOT, BEDROOM, createSnapshotListing } from '../fixtures/capture';
 
-export interface QueueHarness {
+interface QueueHarness {
   services: QueueServices & { photoFiles: FakePhotoFiles; network: FakeNetworkStatus };
   /** Receives the requests that are sent while online. By default it acknowledges them. */
   server: jest.MockedFunction<Transport>;

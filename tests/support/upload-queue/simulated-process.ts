@@ -1,7 +1,7 @@
 import { openQueue, type OpenQueue } from '@/lib/upload-queue/open-queue';
 import type { QueueServices } from '@/lib/upload-queue/upload-queue';
 
-export interface SimulatedProcess {
+interface SimulatedProcess {
   /** Undefined while the queue is loading, and after termination. */
   getQueue(): OpenQueue | undefined;
   terminate(): void;

@@ -28,7 +28,7 @@ interface UnreliableServer {
 
 const LATE_ARRIVAL_DELAY_MS = 90_000;
 
-/** A model of the API's ordering and idempotency rules. Each request suffers the next of `faults`. */
+/** A model of the API's ordering and idempotency rules. Each request consumes the next of `faults`. */
 export function createUnreliableServer(faults: Fault[], shotCount: number): UnreliableServer {
   const remainingFaults = [...faults];
   const startedIds = new Set<string>();

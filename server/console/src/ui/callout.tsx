@@ -1,9 +1,9 @@
 import { clsx } from 'clsx';
-import { CircleAlert, CircleCheck, Info, TriangleAlert } from 'lucide-react';
+import { CircleAlert, Info, TriangleAlert } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
 import { TONE_CLASSES } from './tones.ts';
 
-const ICON_BY_TONE = { neutral: Info, positive: CircleCheck, warning: TriangleAlert, critical: CircleAlert };
+const ICON_BY_TONE = { neutral: Info, warning: TriangleAlert, critical: CircleAlert };
 
 export function Callout({ tone, children }: { tone: keyof typeof ICON_BY_TONE; children: ReactNode }): ReactElement {
   const Icon = ICON_BY_TONE[tone];

@@ -17,8 +17,8 @@ import {
   type Tone,
 } from '@/design';
 import { useApiQuery, type Schemas } from '@/lib/api';
+import { StaleDataCallout } from '@/lib/ui/stale-data-callout';
 
-import { ConnectionCallout } from '../connection-callout';
 import { ReferencePhoto } from '../reference-photo';
 
 interface CopyProgressProps {
@@ -69,7 +69,7 @@ export function CopyProgress({ listing, initialJob }: CopyProgressProps): ReactE
         )}
         header={
           <>
-            <ConnectionCallout query={query} isStored={false} />
+            <StaleDataCallout query={query} />
             <Card>
               <Row justify="space-between" wrap>
                 <Text role="heading" variant="headline">

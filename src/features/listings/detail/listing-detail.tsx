@@ -9,8 +9,8 @@ import { isAccessError } from '@/lib/api';
 import { useIsManager } from '@/lib/session';
 import { useIsReadOnly } from '@/lib/subscription';
 import { QueryView } from '@/lib/ui/query-view';
+import { StaleDataCallout } from '@/lib/ui/stale-data-callout';
 
-import { ConnectionCallout } from '../connection-callout';
 import { NoRoomsState } from '../no-rooms-state';
 import { useListing } from '../use-listing';
 import { COVER_ASPECT_RATIO, CoverCard } from './cover-card';
@@ -48,7 +48,7 @@ export function ListingDetail({ listingId }: { listingId: string }): ReactElemen
         {(listing) => (
           <>
             <ScreenScrollView onRefresh={query.refetch}>
-              <ConnectionCallout query={query} isStored={!serverListing} />
+              <StaleDataCallout query={query} isStored={!serverListing} />
               {incompleteRoomCount > 0 && (
                 <Callout
                   tone="warning"

@@ -2,6 +2,7 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import type { ApiClient } from '@/lib/api';
 import { createNetworkError, createProblemError } from '@dev/fakes/fake-api-client';
+import { refetchQueries } from '@tests/support/app-state';
 import { createListing } from '@tests/support/fixtures/listings';
 import { getPathname, renderApp } from '@tests/support/render-app';
 import { pressButton } from '@tests/support/press-button';
@@ -87,11 +88,11 @@ it('selects a timezone found by one of its cities', async () => {
 it.each([
   ['Keep editing', '/listings/new'],
   ['Discard', '/'],
-])('answers "%s" on closing with unsaved edits and ends at %s', async (answer, expectedPathname) => {
+])('after "%s" on closing with unsaved edits, has pathname=%s', async (buttonName, expectedPathname) => {
   await renderNewListing('Room 101');
 
   await pressButton('Close');
-  await pressButton(answer);
+  await pressButton(buttonName);
 
   expect(getPathname()).toBe(expectedPathname);
 });
@@ -107,6 +108,29 @@ it('keeps the address note and timezone when renaming', async () => {
     path: { listingId: 'listing-1' },
     body: { name: 'Harbor Loft', addressNote: 'Building B, second floor', timezone: 'America/New_York' },
   });
+});
+
+it('updates only the unedited fields when another Manager has changed the listing', async () => {
+  const apiClient = await renderExistingListing();
+  await fireEventAsync.changeText(screen.getByLabelText('Name'), 'Harbor Loft');
+  apiClient.getListing.mockResolvedValue(createListing({ addressNote: 'Door code 4821' }));
+
+  await refetchQueries();
+
+  expect(await screen.findByDisplayValue('Door code 4821')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Harbor Loft');
+});
+
+it('still asks before discarding an edit after a refetch has updated another field', async () => {
+  const apiClient = await renderExistingListing();
+  await fireEventAsync.changeText(screen.getByLabelText('Name'), 'Harbor Loft');
+  apiClient.getListing.mockResolvedValue(createListing({ addressNote: 'Door code 4821' }));
+  await refetchQueries();
+  await screen.findByDisplayValue('Door code 4821');
+
+  await pressButton('Close');
+
+  expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
 });
 
 it('returns to Listings after a confirmed deletion', async () => {

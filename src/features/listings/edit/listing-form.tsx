@@ -11,8 +11,8 @@ import { getErrorMessage, hasProblemCode, LIMITS, type ApiRequest, type Schemas 
 import { SubscriptionBanner, useIsReadOnly } from '@/lib/subscription';
 import { useServices } from '@/services';
 
+import { DeleteButton } from '../delete-button';
 import { createNameSchema, MAX_NAME_LENGTH } from '../name-schema';
-import { DeleteListingButton } from './delete-listing-button';
 import { TimezoneField } from './timezone-field';
 
 /** Edits `listing`, or creates a listing if it is omitted. */
@@ -24,11 +24,13 @@ export function ListingForm({ listing }: { listing?: Schemas['Listing'] }): Reac
     resolver: zodResolver(
       z.object({ name: createNameSchema(t), addressNote: z.string().trim(), timezone: z.string() }),
     ),
-    defaultValues: {
+    values: {
       name: listing?.name ?? '',
       addressNote: listing?.addressNote ?? '',
       timezone: listing?.timezone ?? deviceLocale.getTimezone(),
     },
+    // A refetch updates the unedited fields, so that saving does not undo another Manager's change.
+    resetOptions: { keepDirtyValues: true },
   });
   const { allowLeave } = useDiscardGuard(formState.isDirty);
 
@@ -51,7 +53,8 @@ export function ListingForm({ listing }: { listing?: Schemas['Listing'] }): Reac
   );
   const hasFormError = saveMutation.isError && !hasProblemCode(saveMutation.error, 'listing_name_taken');
 
-  function leaveDeletedListing(): void {
+  async function deleteListing(listingId: string): Promise<void> {
+    await apiClient.deleteListing({ path: { listingId } });
     allowLeave();
     showToast(t('listings.delete.done'));
     router.dismissTo('/');
@@ -85,7 +88,14 @@ export function ListingForm({ listing }: { listing?: Schemas['Listing'] }): Reac
           name="timezone"
           render={({ field }) => <TimezoneField value={field.value} onChange={field.onChange} />}
         />
-        {listing && !isReadOnly && <DeleteListingButton listing={listing} onDeleted={leaveDeletedListing} />}
+        {listing && !isReadOnly && (
+          <DeleteButton
+            label={t('listings.delete.action')}
+            name={listing.name}
+            confirmationMessage={t('listings.delete.message')}
+            onDelete={() => deleteListing(listing.id)}
+          />
+        )}
       </ScreenScrollView>
       <ActionBar error={hasFormError ? getErrorMessage(saveMutation.error) : undefined}>
         <Button

@@ -1,18 +1,17 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SearchField, SheetList } from '@/design';
 import { useApiPages } from '@/lib/api';
 import { QueryFallback } from '@/lib/ui/query-fallback';
-import { useDebouncedValue } from '@/lib/ui/use-debounced-value';
+import { useSearch } from '@/lib/ui/use-search';
 
 import { ListingRow } from './listing-row';
 import { NoResultsState } from './no-results-state';
 
 export function CopySourceList({ onSelect }: { onSelect: (listingId: string) => void }): ReactElement {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim()) || undefined;
+  const { searchText, setSearchText, search } = useSearch();
   const query = useApiPages('listListings', { query: { search } });
 
   return (

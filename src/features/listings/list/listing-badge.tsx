@@ -1,9 +1,9 @@
-import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/design';
 import type { Schemas } from '@/lib/api';
+import { FlaggedCountBadge } from '@/lib/ui/flagged-count-badge';
 import { TurnoverBadge } from '@/lib/ui/status-badges';
 
 export function ListingBadge({ listing }: { listing: Schemas['ListingSummary'] }): ReactElement | null {
@@ -11,7 +11,7 @@ export function ListingBadge({ listing }: { listing: Schemas['ListingSummary'] }
   const { turnoverStatus, flaggedRoomCount, isReferenceSetComplete } = listing;
 
   if (turnoverStatus === 'needs_review' && flaggedRoomCount > 0) {
-    return <Badge tone="critical" icon={Flag} label={t('listings.flaggedCount', { count: flaggedRoomCount })} />;
+    return <FlaggedCountBadge count={flaggedRoomCount} />;
   }
   if (turnoverStatus) return <TurnoverBadge status={turnoverStatus} />;
   return isReferenceSetComplete ? null : <Badge tone="neutral" label={t('listings.incomplete')} />;

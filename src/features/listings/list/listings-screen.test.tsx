@@ -1,5 +1,4 @@
 import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
-import { FlatList } from 'react-native';
 
 import { createNetworkError, createProblemError } from '@dev/fakes/fake-api-client';
 import {
@@ -12,6 +11,7 @@ import { createBedroomRetake } from '@tests/support/fixtures/capture';
 import { createInspectionSummary, createPage } from '@tests/support/fixtures/review';
 import { getPathname, renderApp } from '@tests/support/render-app';
 import { pressButton } from '@tests/support/press-button';
+import { selectTab } from '@tests/support/session-actions';
 
 function createListApi(items = [createListingSummary()]) {
   return {
@@ -65,9 +65,8 @@ it('appends the next page at the end of the list', async () => {
   const firstPage = { items: [createListingSummary()], nextCursor: 'cursor-1' };
   const secondPage = { items: [createListingSummary({ id: 'listing-2', name: 'Room 204' })], nextCursor: null };
   await renderApp({ api: { listListings: async ({ query }) => (query?.cursor ? secondPage : firstPage) } });
-  await screen.findByText('Harbor Suite');
 
-  fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
+  await fireEventAsync(await screen.findByText('Harbor Suite'), 'endReached');
 
   expect(await screen.findByText('Room 204')).toBeOnTheScreen();
 });
@@ -82,6 +81,17 @@ it('loads the listings on retry after a 500', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByText('Harbor Suite')).toBeOnTheScreen();
+});
+
+it('reloads the listings when the user returns to the tab', async () => {
+  const { services } = await renderApp({ api: createListApi() });
+  await screen.findByText('Harbor Suite');
+  await selectTab('Settings');
+  services.apiClient.listListings.mockResolvedValue(createPage(createListingSummary({ name: 'Harbor Loft' })));
+
+  await selectTab('Listings');
+
+  expect(await screen.findByText('Harbor Loft')).toBeOnTheScreen();
 });
 
 it("counts a Reporter's open retakes in the headline", async () => {

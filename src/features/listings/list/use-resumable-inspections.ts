@@ -5,6 +5,8 @@ import { useFormat } from '@/lib/format';
 import { useCurrentUser } from '@/lib/session';
 import { useInspectionRecords, useLocalInspections } from '@/lib/upload-queue';
 
+import { usePollInterval } from '../use-poll-interval';
+
 interface ResumableInspection {
   id: string;
   listingName: string;
@@ -17,9 +19,13 @@ const MAX_SERVER_INSPECTION_COUNT = 3;
 export function useResumableInspections(): ResumableInspection[] {
   const { t } = useTranslation();
   const format = useFormat();
-  const { data } = useApiQuery('listInspections', {
-    query: { status: 'in_progress', reporterId: useCurrentUser().id, limit: MAX_SERVER_INSPECTION_COUNT },
-  });
+  const { data } = useApiQuery(
+    'listInspections',
+    {
+      query: { status: 'in_progress', reporterId: useCurrentUser().id, limit: MAX_SERVER_INSPECTION_COUNT },
+    },
+    { refetchInterval: usePollInterval() },
+  );
   const localInspections = useLocalInspections().filter(({ status }) => status === 'in_progress');
   // The records include inspections whose submission or discard is still queued.
   const recordIds = useInspectionRecords().map(({ id }) => id);
@@ -29,7 +35,7 @@ export function useResumableInspections(): ResumableInspection[] {
     ...localInspections.map(({ id, listing, capturedCount, shotCount }) => ({
       id,
       listingName: listing.name,
-      detail: t('listings.resume.progress', { captured: capturedCount, count: shotCount }),
+      detail: t('inspections.run.photoProgress', { captured: capturedCount, count: shotCount }),
     })),
     ...serverInspections.map(({ id, listing, startedAt }) => ({
       id,

@@ -27,7 +27,7 @@ function mapPoint(homography, reference, [u, v]) {
   return [x / PORTRAIT.width + 0.5, y / PORTRAIT.height + 0.5];
 }
 
-function createRange(min, max) {
+function createDecimalArbitrary(min, max) {
   return fc.integer({ min: min * 1000, max: max * 1000 }).map((value) => value / 1000);
 }
 
@@ -46,7 +46,11 @@ it('maps the top-left corner of a landscape reference to the top right under a q
 });
 
 it('maps every point as the homography does, with shear and perspective', () => {
-  const [diagonal, other, unit] = [createRange(0.7, 1.4), createRange(-0.3, 0.3), createRange(0, 1)];
+  const [diagonal, other, unit] = [
+    createDecimalArbitrary(0.7, 1.4),
+    createDecimalArbitrary(-0.3, 0.3),
+    createDecimalArbitrary(0, 1),
+  ];
   const homographies = fc.tuple(diagonal, other, other, other, diagonal, other, other, other, diagonal);
 
   fc.assert(

@@ -1,7 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
+import { createCheckPhoto } from '@tests/support/fixtures/check-photos';
 import {
-  createCheckPhoto,
   createInspection,
   createInspectionWithPhotos,
   createPassedRoomCheck,
@@ -41,7 +41,7 @@ it('pages to the photo of the next room', async () => {
   expect(screen.getByRole('img', { name: 'New photo: Basin and mirror' })).toBeOnTheScreen();
 });
 
-it('says so when the photo has no transform', async () => {
+it('shows "Not lined up" for a photo without a transform', async () => {
   await openCompare(createInspectionWithPhotos(createCheckPhoto({ transform: null })));
 
   expect(screen.getByText(/Not lined up/)).toBeOnTheScreen();

@@ -18,7 +18,7 @@ interface WipeViewProps {
   children: ReactNode;
 }
 
-const GRAB_DISTANCE = 32;
+const DIVIDER_HIT_SLOP = 32;
 const ACCESSIBILITY_STEP = 0.1;
 
 /** Covers the left part of `photo` with `reference`, up to a draggable divider. */
@@ -33,7 +33,7 @@ export function WipeView({ mode, width, reference, photo, children }: WipeViewPr
     .enabled(mode === 'split')
     .minDistance(1)
     .onTouchesDown(({ allTouches }, manager) => {
-      const isOnDivider = allTouches.every(({ x }) => Math.abs(x - position.get() * width) <= GRAB_DISTANCE);
+      const isOnDivider = allTouches.every(({ x }) => Math.abs(x - position.get() * width) <= DIVIDER_HIT_SLOP);
       if (allTouches.length > 1 || !isOnDivider) manager.fail();
     })
     .onUpdate(({ x }) => position.set(clamp(x / width, 0, 1)));

@@ -1,8 +1,8 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { createNetworkError, createProblemError } from '@dev/fakes/fake-api-client';
+import { createCheckPhoto } from '@tests/support/fixtures/check-photos';
 import {
-  createCheckPhoto,
   createInspection,
   createInspectionWithPhotos,
   createRoomCheck,
@@ -110,7 +110,7 @@ describe('after a revision conflict', () => {
     return review;
   }
 
-  it('reloads the inspection and withdraws the submit button', async () => {
+  it('reloads the inspection and removes the submit button', async () => {
     await causeConflict();
 
     expect(screen.getByText('Bed from doorway · 50% match')).toBeOnTheScreen();

@@ -1,8 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApiPages, type Schemas } from '@/lib/api';
-import { useDebouncedValue } from '@/lib/ui/use-debounced-value';
+import { useSearch } from '@/lib/ui/use-search';
 
 import { PersonPickerSheet } from '../person-picker-sheet';
 
@@ -16,21 +16,14 @@ interface AssigneePickerProps {
 
 export function AssigneePicker({ inspectionId, ...sheetProps }: AssigneePickerProps): ReactElement {
   const { t } = useTranslation();
-  const [search, setSearch] = useState('');
-  const debouncedSearch = useDebouncedValue(search);
+  const searchState = useSearch();
   const query = useApiPages(
     'listRetakeAssignees',
-    { path: { inspectionId }, query: { search: debouncedSearch } },
+    { path: { inspectionId }, query: { search: searchState.search } },
     { enabled: sheetProps.isOpen },
   );
 
   return (
-    <PersonPickerSheet
-      title={t('review.retake.assignee')}
-      query={query}
-      search={search}
-      onSearchChange={setSearch}
-      {...sheetProps}
-    />
+    <PersonPickerSheet title={t('review.retake.assignee')} query={query} searchState={searchState} {...sheetProps} />
   );
 }

@@ -33,7 +33,6 @@ export function DecisionSheet({
   children,
 }: DecisionSheetProps): ReactElement {
   const { t } = useTranslation();
-
   const { reset: resetMutation } = mutation;
 
   useEffect(() => {
@@ -51,7 +50,6 @@ export function DecisionSheet({
         title={title}
         isOpen={isOpen}
         onClose={onClose}
-
         footer={<Button label={t('review.conflict.reviewAgain')} onPress={onClose} />}
       >
         <Callout tone="critical" title={t('review.conflict.title')} message={t('review.conflict.message')} />

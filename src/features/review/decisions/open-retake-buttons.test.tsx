@@ -1,14 +1,8 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { createBedroomRetake } from '@tests/support/fixtures/capture';
-import {
-  createInspection,
-  createPage,
-  createRoomCheck,
-  JOEL,
-  MARTA,
-  NO_ROOM_ACTIONS,
-} from '@tests/support/fixtures/review';
+import { JOEL, MARTA } from '@tests/support/fixtures/people';
+import { createInspection, createPage, createRoomCheck, NO_ROOM_ACTIONS } from '@tests/support/fixtures/review';
 import { pressButton } from '@tests/support/press-button';
 import { renderReview } from '@tests/support/render-review';
 
@@ -57,4 +51,14 @@ it('sends nothing when the current assignee is selected', async () => {
   await fireEventAsync.press(await screen.findByRole('radio', { name: 'Marta Ruiz' }));
 
   expect(apiClient.reassignRetake).not.toHaveBeenCalled();
+});
+
+it('disables reassignment while the cancellation is pending', async () => {
+  const { apiClient } = await renderOpenRetake();
+  apiClient.cancelRetake.mockReturnValue(new Promise(() => undefined));
+
+  await pressButton('Cancel retake of Bedroom');
+  await pressButton('Yes, cancel');
+
+  expect(await screen.findByRole('button', { name: 'Reassign retake of Bedroom', disabled: true })).toBeOnTheScreen();
 });

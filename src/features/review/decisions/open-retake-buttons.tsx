@@ -20,8 +20,8 @@ function showResult(request: Promise<unknown>, successMessage: string): void {
 
 export function OpenRetakeButtons({ inspectionId, roomName, retake }: OpenRetakeButtonsProps): ReactElement {
   const { t } = useTranslation();
-  const cancellation = useDecisionMutation('cancelRetake');
-  const reassignment = useDecisionMutation('reassignRetake');
+  const cancelMutation = useDecisionMutation('cancelRetake');
+  const reassignMutation = useDecisionMutation('reassignRetake');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const path = { retakeRequestId: retake.id };
 
@@ -33,12 +33,12 @@ export function OpenRetakeButtons({ inspectionId, roomName, retake }: OpenRetake
       cancelLabel: t('review.retake.keep'),
       isDestructive: true,
     });
-    if (isConfirmed) showResult(cancellation.mutateAsync({ path }), t('review.retake.canceled'));
+    if (isConfirmed) showResult(cancelMutation.mutateAsync({ path }), t('review.retake.canceled'));
   }
 
   function reassignRetake({ id, displayName }: Schemas['Person']): void {
     showResult(
-      reassignment.mutateAsync({ path, body: { assigneeId: id } }),
+      reassignMutation.mutateAsync({ path, body: { assigneeId: id } }),
       t('review.retake.done', { name: displayName }),
     );
   }
@@ -51,7 +51,8 @@ export function OpenRetakeButtons({ inspectionId, roomName, retake }: OpenRetake
           variant="critical"
           label={t('review.retake.cancel')}
           accessibilityLabel={t('review.retake.cancelLabel', { room: roomName })}
-          isLoading={cancellation.isPending}
+          disabled={reassignMutation.isPending}
+          isLoading={cancelMutation.isPending}
           onPress={() => void cancelRetake()}
         />
         <Button
@@ -59,7 +60,8 @@ export function OpenRetakeButtons({ inspectionId, roomName, retake }: OpenRetake
           variant="neutral"
           label={t('review.retake.reassign')}
           accessibilityLabel={t('review.retake.reassignLabel', { room: roomName })}
-          isLoading={reassignment.isPending}
+          disabled={cancelMutation.isPending}
+          isLoading={reassignMutation.isPending}
           onPress={() => setIsPickerOpen(true)}
         />
       </ButtonRow>

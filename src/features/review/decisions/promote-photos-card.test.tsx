@@ -1,11 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
-import {
-  createApprovedInspection,
-  createCheckPhoto,
-  createPassedRoomCheck,
-  createShotCheck,
-} from '@tests/support/fixtures/review';
+import { createCheckPhoto } from '@tests/support/fixtures/check-photos';
+import { createApprovedInspection, createPassedRoomCheck, createShotCheck } from '@tests/support/fixtures/review';
 import { pressButton } from '@tests/support/press-button';
 import { renderReview } from '@tests/support/render-review';
 

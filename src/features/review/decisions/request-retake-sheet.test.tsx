@@ -1,6 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
-import { createInspection, createPage, JOEL, MARTA } from '@tests/support/fixtures/review';
+import { JOEL, MARTA } from '@tests/support/fixtures/people';
+import { createInspection, createPage } from '@tests/support/fixtures/review';
 import { pressButton } from '@tests/support/press-button';
 import { renderReview } from '@tests/support/render-review';
 

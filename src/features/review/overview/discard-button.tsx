@@ -11,9 +11,9 @@ export function DiscardButton({ inspectionId }: { inspectionId: string }): React
 
   async function discardInspection(): Promise<void> {
     const isConfirmed = await confirmAction({
-      title: t('review.running.discardTitle'),
-      message: t('review.running.discardMessage'),
-      confirmLabel: t('review.running.discardConfirm'),
+      title: t('inspections.discard.title'),
+      message: t('review.discardMessage'),
+      confirmLabel: t('inspections.discard.confirm'),
       isDestructive: true,
     });
     if (isConfirmed) mutation.mutate({ path: { inspectionId } });
@@ -22,7 +22,7 @@ export function DiscardButton({ inspectionId }: { inspectionId: string }): React
   return (
     <Button
       variant="critical"
-      label={t('review.running.discard')}
+      label={t('inspections.discard.action')}
       isLoading={mutation.isPending}
       onPress={() => void discardInspection()}
     />

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,13 +10,19 @@ import { useFormat } from '@/lib/format';
 import { InspectionStatusBadge } from '../inspection-status-badge';
 import { useListingTime } from '../use-listing-time';
 
+function describeStatus(t: TFunction, { status, discardedAt, flaggedRoomCount }: Schemas['Inspection']): string {
+  if (discardedAt) return t('review.summary.discarded');
+  const label = t(`status.inspection.${status}`);
+  return flaggedRoomCount > 0 ? `${label}, ${t('status.flaggedCount', { count: flaggedRoomCount })}` : label;
+}
+
 export function InspectionSummaryCard({ inspection }: { inspection: Schemas['Inspection'] }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const formatTime = useListingTime(inspection.listing);
   const { reporter, startedAt, submittedAt, approvedBy, approvedAt } = inspection;
   const badge = <InspectionStatusBadge inspection={inspection} />;
-  useAnnouncement(t(`status.inspection.${inspection.status}`));
+  useAnnouncement(describeStatus(t, inspection));
 
   return (
     <Card variant="rows" style={styles.card}>

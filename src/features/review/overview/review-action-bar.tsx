@@ -26,7 +26,7 @@ export function ReviewActionBar({ inspection, onContinue }: ReviewActionBarProps
       <ActionBar>
         <Button
           icon={Camera}
-          label={t('review.running.resume')}
+          label={t('inspections.start.resume')}
           onPress={() => router.navigate(`/inspections/${id}/run`)}
         />
       </ActionBar>

@@ -1,22 +1,25 @@
-import Flag from 'lucide-react-native/icons/flag';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/design';
 import type { Schemas } from '@/lib/api';
+import { FlaggedCountBadge } from '@/lib/ui/flagged-count-badge';
 import { RoomCheckBadge } from '@/lib/ui/status-badges';
 
-/** The most urgent fact about an inspection in the queue. */
-export function QueueBadge({ inspection }: { inspection: Schemas['InspectionSummary'] }): ReactElement {
+interface QueueBadgeProps {
+  inspection: Schemas['InspectionSummary'];
+  category: Schemas['ReviewCategory'];
+}
+
+/** The main reason why `inspection` is in `category`. */
+export function QueueBadge({ inspection, category }: QueueBadgeProps): ReactElement {
   const { t } = useTranslation();
 
   if (inspection.flaggedRoomCount > 0) {
-    return (
-      <Badge tone="critical" icon={Flag} label={t('review.queue.flagged', { count: inspection.flaggedRoomCount })} />
-    );
+    return <FlaggedCountBadge count={inspection.flaggedRoomCount} />;
   }
-  if (inspection.status === 'needs_retake') return <RoomCheckBadge status="retake_requested" />;
+  if (category === 'waiting_for_retake') return <RoomCheckBadge status="retake_requested" />;
   if (inspection.hasProblemReports) {
     return <Badge tone="warning" icon={MessageSquareWarning} label={t('review.queue.problemReported')} />;
   }

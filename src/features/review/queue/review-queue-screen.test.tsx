@@ -1,5 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
+import { createNetworkError } from '@dev/fakes/fake-api-client';
+import { refetchQueries } from '@tests/support/app-state';
 import { createInspection, createInspectionSummary, createPage } from '@tests/support/fixtures/review';
 import { pressButton } from '@tests/support/press-button';
 import { getPathname, renderApp } from '@tests/support/render-app';
@@ -38,6 +40,13 @@ it('starts with the inspections that need a decision', async () => {
   expect(await screen.findByRole('button', { name: 'Harbor Suite' })).toHaveTextContent(/Marta Ruiz.*2 flagged/);
 });
 
+it('labels a failed comparison that needs a decision while a retake is open', async () => {
+  const inspection = createInspectionSummary({ status: 'needs_retake', flaggedRoomCount: 0, unresolvedRoomCount: 2 });
+  await renderQueue({ api: { listReviewQueue: async () => createPage(inspection) } });
+
+  expect(await screen.findByRole('button', { name: 'Harbor Suite' })).toHaveTextContent(/Not compared/);
+});
+
 it('lists the inspections of the selected category', async () => {
   await renderQueue();
 
@@ -52,6 +61,16 @@ it('excludes inspections that wait for a retake from the count on the Review tab
 
   await screen.findByText('2 inspections passed');
   expect(screen.getByRole('tab', { name: 'Review' })).toHaveTextContent(/3/);
+});
+
+it('marks the queue as stale after a refetch fails', async () => {
+  const apiClient = await renderQueue();
+  await screen.findByText('Harbor Suite');
+  apiClient.listReviewQueue.mockRejectedValue(createNetworkError());
+
+  await refetchQueries();
+
+  expect(await screen.findByText('This may be out of date.')).toBeOnTheScreen();
 });
 
 it('navigates to the review on a phone', async () => {

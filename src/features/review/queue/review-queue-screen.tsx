@@ -8,6 +8,7 @@ import { useApiPages, type Schemas } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { SubscriptionBanner, useIsReadOnly } from '@/lib/subscription';
 import { QueryFallback } from '@/lib/ui/query-fallback';
+import { StaleDataCallout } from '@/lib/ui/stale-data-callout';
 
 import { InspectionPanes } from '../lists/inspection-panes';
 import { InspectionRow } from '../lists/inspection-row';
@@ -42,13 +43,14 @@ export function ReviewQueueScreen(): ReactElement {
             <InspectionRow
               inspection={item}
               timeLabel={format.formatRecentTime(item.submittedAt ?? item.startedAt, item.listing.timezone)}
-              badge={<QueueBadge inspection={item} />}
+              badge={<QueueBadge inspection={item} category={category} />}
               selection={selection}
             />
           )}
           header={
             <>
               <SubscriptionBanner />
+              {query.items.length > 0 && <StaleDataCallout query={query} />}
               {counts && !isReadOnly && (
                 <ApproveAllCard passedCount={counts.all_passed} onOpenInspection={selection.selectInspection} />
               )}

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createInspection, createPassedRoomCheck, DANA } from '@tests/support/fixtures/review';
+import { DANA } from '@tests/support/fixtures/people';
+import { createInspection, createPassedRoomCheck } from '@tests/support/fixtures/review';
 import { pressButton } from '@tests/support/press-button';
 import { renderApp } from '@tests/support/render-app';
 

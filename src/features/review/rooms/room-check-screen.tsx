@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ActionBar, Card, NoAccessState, Screen, ScreenScrollView } from '@/design';
 import { QueryView } from '@/lib/ui/query-view';
+import { StaleDataCallout } from '@/lib/ui/stale-data-callout';
 
 import { DecisionButtons } from '../decisions/decision-buttons';
 import { DecisionProvider } from '../decisions/decision-provider';
@@ -23,6 +24,7 @@ export function RoomCheckScreen(): ReactElement {
           roomCheck ? (
             <DecisionProvider>
               <ScreenScrollView onRefresh={query.refetch}>
+                <StaleDataCallout query={query} />
                 <RoomActivityCard listing={inspection.listing} roomCheck={roomCheck} />
                 {roomCheck.shots.map((shot) => (
                   <Card key={shot.id}>

@@ -154,3 +154,38 @@ it('saves the removal of an ignore region', async () => {
 
   expect(apiClient.updateReferenceShot).toHaveBeenCalledWith({ path: SHOT_PATH, body: { ignoreRegions: [] } });
 });
+
+it('states that replacing a photo clears its ignore regions', async () => {
+  const shot = createShot({ ignoreRegions: [{ x: 0, y: 0, w: 0.5, h: 0.5 }] });
+  await renderRoomEdit({ rooms: [createRoom({ shots: [shot] })] });
+
+  await pressButton('Actions for Bed from doorway');
+
+  expect(await screen.findByText('Clears its ignored areas')).toBeOnTheScreen();
+});
+
+it.each([
+  ['moveRight', { x: 0.05, y: 0, w: 0.5, h: 0.5 }],
+  ['moveUp', { x: 0, y: 0, w: 0.5, h: 0.5 }],
+  ['increaseHeight', { x: 0, y: 0, w: 0.5, h: 0.55 }],
+])('saves an ignore region after the %s accessibility action as %j', async (actionName, expectedRegion) => {
+  const shot = createShot({ ignoreRegions: [{ x: 0, y: 0, w: 0.5, h: 0.5 }] });
+  const apiClient = await renderRoomEdit({ rooms: [createRoom({ shots: [shot] })] });
+  await selectShotAction(/Ignored areas/);
+
+  await fireEventAsync(await screen.findByLabelText('Area 1'), 'accessibilityAction', { nativeEvent: { actionName } });
+  await pressButton('Save');
+
+  expect(apiClient.updateReferenceShot.mock.lastCall[0].body).toEqual({ ignoreRegions: [expectedRegion] });
+});
+
+it('gives screen readers the bounds of an added ignore region', async () => {
+  await renderRoomEdit();
+  await selectShotAction(/Ignored areas/);
+
+  await pressButton('Add area');
+
+  expect(screen.getByLabelText('Area 1')).toHaveAccessibilityValue({
+    text: '35% from the left, 35% from the top, 30% wide, 30% tall',
+  });
+});

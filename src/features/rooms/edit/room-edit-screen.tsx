@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, FormSkeleton, NoAccessState, Screen } from '@/design';
-import { ConnectionCallout } from '@/features/listings/connection-callout';
 import { QueryView } from '@/lib/ui/query-view';
+import { StaleDataCallout } from '@/lib/ui/stale-data-callout';
 
 import { AdditionalReferencesCard } from '../shots/additional-references-card';
 import { ShotsCard } from '../shots/shots-card';
@@ -26,7 +26,7 @@ export function RoomEditScreen(): ReactElement {
         {(listing) =>
           room ? (
             <RoomForm key={room.id} listing={listing} room={room}>
-              <ConnectionCallout query={query} isStored={!query.serverListing} />
+              <StaleDataCallout query={query} isStored={!query.serverListing} />
               <ShotsCard listingId={listing.id} room={room} />
               {query.serverListing && <AdditionalReferencesCard listing={query.serverListing} room={room} />}
             </RoomForm>

@@ -7,6 +7,7 @@ import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { ActionBar, Button, navigateBack, ScreenScrollView, showToast, useDiscardGuard } from '@/design';
+import { DeleteButton } from '@/features/listings/delete-button';
 import { getErrorMessage, type Schemas } from '@/lib/api';
 import { SubscriptionBanner, useIsReadOnly } from '@/lib/subscription';
 import type { SnapshotListing } from '@/lib/upload-queue';
@@ -15,7 +16,6 @@ import { useServices } from '@/services';
 import { moveRoom } from '../move-room';
 import { createRoomSchema } from '../room-schema';
 import { AddShotBar } from '../shots/add-shot-bar';
-import { DeleteRoomButton } from './delete-room-button';
 import { RoomFields, type RoomValues } from './room-fields';
 
 interface RoomFormProps {
@@ -67,7 +67,8 @@ export function RoomForm({ listing, room, children }: RoomFormProps): ReactEleme
     finishEditing(savedValues);
   }
 
-  function leaveDeletedRoom(): void {
+  async function deleteRoom(): Promise<void> {
+    await apiClient.deleteRoom({ path: { listingId: listing.id, roomId: room.id } });
     allowLeave();
     showToast(t('rooms.delete.done'));
     navigateBack();
@@ -79,7 +80,14 @@ export function RoomForm({ listing, room, children }: RoomFormProps): ReactEleme
         {isReadOnly && <SubscriptionBanner />}
         <RoomFields control={control} roomCount={rooms.length} disabled={isReadOnly} />
         {children}
-        {!isReadOnly && <DeleteRoomButton listingId={listing.id} room={room} onDeleted={leaveDeletedRoom} />}
+        {!isReadOnly && (
+          <DeleteButton
+            label={t('rooms.delete.action')}
+            name={room.name}
+            confirmationMessage={t('rooms.delete.message')}
+            onDelete={deleteRoom}
+          />
+        )}
       </ScreenScrollView>
       {formState.isDirty ? (
         <ActionBar error={saveMutation.isError ? getErrorMessage(saveMutation.error) : undefined}>

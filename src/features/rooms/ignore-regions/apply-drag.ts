@@ -1,6 +1,6 @@
 import type { Box } from '@/design';
 
-/** A position in 0–1 coordinates of the photo. */
+/** A position or offset in 0–1 coordinates of the photo. */
 interface Point {
   x: number;
   y: number;
@@ -26,19 +26,19 @@ function containsPoint(region: Box, { x, y }: Point): boolean {
   return x >= region.x && x <= region.x + region.w && y >= region.y && y <= region.y + region.h;
 }
 
-function resizeRegion(region: Box, { start, end }: Drag): Box {
+export function resizeRegion(region: Box, offset: Point): Box {
   return {
     ...region,
-    w: clampValue(region.w + end.x - start.x, MIN_REGION_SIZE, 1 - region.x),
-    h: clampValue(region.h + end.y - start.y, MIN_REGION_SIZE, 1 - region.y),
+    w: clampValue(region.w + offset.x, MIN_REGION_SIZE, 1 - region.x),
+    h: clampValue(region.h + offset.y, MIN_REGION_SIZE, 1 - region.y),
   };
 }
 
-function moveRegion(region: Box, { start, end }: Drag): Box {
+export function moveRegion(region: Box, offset: Point): Box {
   return {
     ...region,
-    x: clampValue(region.x + end.x - start.x, 0, 1 - region.w),
-    y: clampValue(region.y + end.y - start.y, 0, 1 - region.h),
+    x: clampValue(region.x + offset.x, 0, 1 - region.w),
+    y: clampValue(region.y + offset.y, 0, 1 - region.h),
   };
 }
 
@@ -50,11 +50,12 @@ function createRegion({ start, end }: Drag): Box {
 
 /** A drag from a region's bottom-right corner resizes it, one from inside moves it, and any other adds a region. */
 export function applyDrag(regions: Box[], drag: Drag): Box[] {
+  const offset = { x: drag.end.x - drag.start.x, y: drag.end.y - drag.start.y };
   const resized = regions.findLast((region) => isOnResizeHandle(region, drag.start));
-  if (resized) return regions.map((region) => (region === resized ? resizeRegion(region, drag) : region));
+  if (resized) return regions.map((region) => (region === resized ? resizeRegion(region, offset) : region));
 
   const moved = regions.findLast((region) => containsPoint(region, drag.start));
-  if (moved) return regions.map((region) => (region === moved ? moveRegion(region, drag) : region));
+  if (moved) return regions.map((region) => (region === moved ? moveRegion(region, offset) : region));
 
   const created = createRegion(drag);
   return Math.min(created.w, created.h) < MIN_REGION_SIZE ? regions : [...regions, created];

@@ -45,7 +45,12 @@ export function RegionCanvas({ shot, regions, onChange }: RegionCanvasProps): Re
         <View collapsable={false} style={{ width, height }}>
           <Photo source={getReferenceSource(shot.mediaKey, 'medium')} aspectRatio={aspectRatio} label={shot.caption} />
           {(drag ? applyDrag(regions, drag) : regions).map((region, index) => (
-            <RegionBox key={index} region={region} number={index + 1} />
+            <RegionBox
+              key={index}
+              region={region}
+              number={index + 1}
+              onChange={(nextRegion) => onChange(regions.map((other) => (other === region ? nextRegion : other)))}
+            />
           ))}
         </View>
       </GestureDetector>

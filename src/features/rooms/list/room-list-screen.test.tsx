@@ -59,6 +59,19 @@ it('restores the order when saving it fails', async () => {
   await waitFor(() => expect(getRoomNames()).toEqual(['Room a', 'Room b', 'Room c']));
 });
 
+it('offers no reordering while the subscription is canceled', async () => {
+  const { services } = await renderApp({
+    url: '/listings/listing-1/rooms',
+    subscriptionStatus: 'canceled',
+    api: { getListing: async () => createListing({ rooms: ROOMS }) },
+  });
+  await screen.findByText('Roomtrue is read-only.');
+
+  await sendAccessibilityAction('Room b', 'moveUp');
+
+  expect(services.apiClient.reorderRooms).not.toHaveBeenCalled();
+});
+
 it('names a new room after its type', async () => {
   await renderRoomList();
 

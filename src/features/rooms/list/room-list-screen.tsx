@@ -3,12 +3,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar, Button, Screen, ScreenScrollView } from '@/design';
-import { ConnectionCallout } from '@/features/listings/connection-callout';
+import { ActionBar, Button, Screen, ScreenList } from '@/design';
 import { NoRoomsState } from '@/features/listings/no-rooms-state';
+import { RoomRow } from '@/features/listings/room-row';
 import { useListing } from '@/features/listings/use-listing';
 import { SubscriptionBanner, useIsReadOnly } from '@/lib/subscription';
 import { QueryView } from '@/lib/ui/query-view';
+import { StaleDataCallout } from '@/lib/ui/stale-data-callout';
 
 import { AddRoomSheet } from './add-room-sheet';
 import { RoomList } from './room-list';
@@ -22,7 +23,7 @@ export function RoomListScreen(): ReactElement {
   const callout = isReadOnly ? (
     <SubscriptionBanner />
   ) : (
-    <ConnectionCallout query={query} isStored={!query.serverListing} />
+    <StaleDataCallout query={query} isStored={!query.serverListing} />
   );
 
   return (
@@ -30,13 +31,16 @@ export function RoomListScreen(): ReactElement {
       <QueryView query={query}>
         {(listing) => (
           <>
-            {listing.snapshot.rooms.length > 0 ? (
+            {listing.snapshot.rooms.length > 0 && !isReadOnly ? (
               <RoomList listing={listing} header={callout} refetchListing={query.refetch} />
             ) : (
-              <ScreenScrollView>
-                {callout}
-                <NoRoomsState canEdit={!isReadOnly} />
-              </ScreenScrollView>
+              <ScreenList
+                data={listing.snapshot.rooms}
+                keyExtractor={({ id }) => id}
+                renderItem={({ item }) => <RoomRow room={item} />}
+                header={callout}
+                empty={<NoRoomsState canEdit={!isReadOnly} />}
+              />
             )}
             <ActionBar>
               <Button icon={Plus} label={t('rooms.add')} disabled={isReadOnly} onPress={() => setIsSheetOpen(true)} />

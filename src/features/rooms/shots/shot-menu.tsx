@@ -19,7 +19,11 @@ interface ShotMenuProps {
   shot: Schemas['SnapshotShot'];
 }
 
-export function ShotMenu({ listingId, room, shot: { id: shotId, caption } }: ShotMenuProps): ReactElement {
+export function ShotMenu({
+  listingId,
+  room,
+  shot: { id: shotId, caption, ignoreRegions },
+}: ShotMenuProps): ReactElement {
   const { t } = useTranslation();
   const [isCaptionSheetOpen, setIsCaptionSheetOpen] = useState(false);
   const updateMutation = useApiMutation('updateReferenceShot');
@@ -58,6 +62,7 @@ export function ShotMenu({ listingId, room, shot: { id: shotId, caption } }: Sho
           },
           {
             label: t('rooms.shots.replace'),
+            detail: ignoreRegions.length > 0 ? t('rooms.shots.replaceDetail') : undefined,
             icon: Camera,
             onPress: () => openReferenceCamera({ listingId, roomId: room.id, caption, replacesShotId: shotId }),
           },

@@ -9,12 +9,11 @@ export interface FormProps<Values extends FieldValues> {
   onSubmit(values: Values): Promise<unknown>;
   /** The field that shows each error code thrown by `onSubmit`. FormError shows any other error. */
   fieldByErrorCode?: Partial<Record<Schemas['ErrorCode'], FieldPath<Values>>>;
-  className?: string;
   children: ReactNode;
 }
 
 export function Form<Values extends FieldValues>(props: FormProps<Values>): ReactElement {
-  const { form, onSubmit, fieldByErrorCode, className = 'flex flex-col gap-4', children } = props;
+  const { form, onSubmit, fieldByErrorCode, children } = props;
 
   async function submitValues(values: Values): Promise<void> {
     try {
@@ -28,7 +27,7 @@ export function Form<Values extends FieldValues>(props: FormProps<Values>): Reac
 
   return (
     <FormProvider {...form}>
-      <form noValidate onSubmit={form.handleSubmit(submitValues)} className={className}>
+      <form noValidate onSubmit={form.handleSubmit(submitValues)} className="flex flex-col gap-4">
         {children}
       </form>
     </FormProvider>

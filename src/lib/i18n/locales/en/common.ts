@@ -23,6 +23,13 @@ export const common = {
     yesterdayInSentence: 'yesterday',
     dateInSentence: 'on {{date}}',
   },
+  staleData: {
+    offlineTitle: "Can't reach the server.",
+    errorTitle: "Couldn't refresh.",
+    stored: 'Showing what is saved on this phone.',
+    outdated: 'This may be out of date.',
+    retry: 'Retry',
+  },
   subscription: {
     pastDueTitle: 'Payment is past due.',
     pastDueMessage: 'Let your administrator know. You can keep working.',

@@ -8,8 +8,6 @@ export const listings = {
   shotCount_zero: 'No reference photos',
   shotCount_one: '{{count}} reference photo',
   shotCount_other: '{{count}} reference photos',
-  flaggedCount_one: '{{count}} flagged',
-  flaggedCount_other: '{{count}} flagged',
   notInspected: 'Not inspected',
   incomplete: 'Incomplete',
   greeting: {
@@ -37,8 +35,6 @@ export const listings = {
   resume: {
     title: 'Resume {{name}}',
     started: 'Started {{day}}, {{time}}',
-    progress_one: '{{captured}} of {{count}} photo',
-    progress_other: '{{captured}} of {{count}} photos',
   },
   retakes: { title: 'Your retakes' },
   empty: {
@@ -54,12 +50,6 @@ export const listings = {
     action: 'Show all listings',
   },
   noSelection: { title: 'Select a listing', description: 'Its rooms and recent inspections appear here.' },
-  offline: {
-    title: "Can't reach the server.",
-    stored: 'Showing what is saved on this phone.',
-    stale: 'This may be out of date.',
-    retry: 'Retry',
-  },
   detail: {
     title: 'Listing',
     lastInspected: 'Last inspected {{day}} by {{name}}',

@@ -7,7 +7,7 @@ export const reports = {
   link: 'Send a link',
   linkDetail: 'Anyone can open it for 7 days',
   activeLinks: 'Active links',
-  linksFailed: 'Active links couldn’t be loaded.',
+  linksFailed: "Active links couldn't be loaded.",
   expires: 'Expires {{day}}, {{time}}',
   createdBy: 'By {{name}}',
   createdByWithProblemReports: 'By {{name}} · With notes',

@@ -25,7 +25,6 @@ export const rooms = {
   },
   delete: {
     action: 'Delete room',
-    title: 'Delete {{name}}?',
     message: 'New inspections will skip this room. Past inspections keep its photos.',
     confirm: 'Delete',
     done: 'Room deleted',
@@ -42,6 +41,7 @@ export const rooms = {
     actions: 'Actions for {{caption}}',
     editCaption: 'Edit caption',
     replace: 'Replace photo',
+    replaceDetail: 'Clears its ignored areas',
     delete: 'Delete photo',
     deleteTitle: 'Delete this photo?',
     deleteMessage: 'New inspections will skip “{{caption}}”. Past inspections keep it.',
@@ -80,6 +80,17 @@ export const rooms = {
     add: 'Add area',
     name: 'Area {{number}}',
     remove: 'Remove area {{number}}',
+    bounds: '{{x}} from the left, {{y}} from the top, {{w}} wide, {{h}} tall',
+    adjustments: {
+      moveLeft: 'Move left',
+      moveRight: 'Move right',
+      moveUp: 'Move up',
+      moveDown: 'Move down',
+      increaseWidth: 'Make wider',
+      decreaseWidth: 'Make narrower',
+      increaseHeight: 'Make taller',
+      decreaseHeight: 'Make shorter',
+    },
     saved: 'Ignored areas saved',
   },
   additionalReferences: {

@@ -1,4 +1,6 @@
 export const status = {
+  flaggedCount_one: '{{count}} flagged',
+  flaggedCount_other: '{{count}} flagged',
   roomCheck: {
     pending: 'Pending',
     comparing: 'Comparing',

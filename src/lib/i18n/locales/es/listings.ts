@@ -10,8 +10,6 @@ export const listings: Translation<'listings'> = {
   shotCount_zero: 'Sin fotos de referencia',
   shotCount_one: '{{count}} foto de referencia',
   shotCount_other: '{{count}} fotos de referencia',
-  flaggedCount_one: '{{count}} marcada',
-  flaggedCount_other: '{{count}} marcadas',
   notInspected: 'Sin inspeccionar',
   incomplete: 'Incompleta',
   greeting: {
@@ -37,10 +35,8 @@ export const listings: Translation<'listings'> = {
     notStarted_other: '{{count}} unidades sin empezar',
   },
   resume: {
-    title: 'Continuar {{name}}',
+    title: 'Continuar con {{name}}',
     started: 'Iniciada {{day}}, {{time}}',
-    progress_one: '{{captured}} de {{count}} foto',
-    progress_other: '{{captured}} de {{count}} fotos',
   },
   retakes: { title: 'Tus repeticiones' },
   empty: {
@@ -56,12 +52,6 @@ export const listings: Translation<'listings'> = {
     action: 'Ver todas las unidades',
   },
   noSelection: { title: 'Elige una unidad', description: 'Aquí verás sus habitaciones y sus inspecciones recientes.' },
-  offline: {
-    title: 'Sin conexión con el servidor.',
-    stored: 'Se muestra lo guardado en este teléfono.',
-    stale: 'Puede que esto no esté al día.',
-    retry: 'Reintentar',
-  },
   detail: {
     title: 'Unidad',
     lastInspected: 'Inspeccionada {{day}} por {{name}}',
@@ -81,7 +71,7 @@ export const listings: Translation<'listings'> = {
     recentInspections: 'Inspecciones recientes',
   },
   offlineSave: {
-    title: 'Guardar sin conexión',
+    title: 'Usar sin conexión',
     unsaved: 'Inspecciona aquí aunque no haya señal',
     saving: 'Descargando fotos…',
     saved: 'Guardada en este teléfono',

@@ -7,7 +7,7 @@ export const reports: Translation<'reports'> = {
   pdf: 'Enviar como PDF',
   pdfDetail: 'Un archivo para guardar o imprimir',
   link: 'Enviar un enlace',
-  linkDetail: 'Cualquiera puede abrirlo por 7 días',
+  linkDetail: 'Cualquiera puede abrirlo durante 7 días',
   activeLinks: 'Enlaces activos',
   linksFailed: 'No se pudieron cargar los enlaces activos.',
   expires: 'Vence {{day}}, {{time}}',

@@ -27,7 +27,6 @@ export const rooms: Translation<'rooms'> = {
   },
   delete: {
     action: 'Eliminar habitación',
-    title: '¿Eliminar {{name}}?',
     message: 'Las nuevas inspecciones omitirán esta habitación. Las anteriores conservan sus fotos.',
     confirm: 'Eliminar',
     done: 'Habitación eliminada',
@@ -44,6 +43,7 @@ export const rooms: Translation<'rooms'> = {
     actions: 'Acciones de {{caption}}',
     editCaption: 'Editar descripción',
     replace: 'Reemplazar foto',
+    replaceDetail: 'Borra sus zonas ignoradas',
     delete: 'Eliminar foto',
     deleteTitle: '¿Eliminar esta foto?',
     deleteMessage: 'Las nuevas inspecciones omitirán «{{caption}}». Las anteriores la conservan.',
@@ -88,6 +88,17 @@ export const rooms: Translation<'rooms'> = {
     add: 'Añadir zona',
     name: 'Zona {{number}}',
     remove: 'Quitar la zona {{number}}',
+    bounds: 'A {{x}} del borde izquierdo y {{y}} del superior, con {{w}} de ancho y {{h}} de alto',
+    adjustments: {
+      moveLeft: 'Mover a la izquierda',
+      moveRight: 'Mover a la derecha',
+      moveUp: 'Mover arriba',
+      moveDown: 'Mover abajo',
+      increaseWidth: 'Aumentar el ancho',
+      decreaseWidth: 'Reducir el ancho',
+      increaseHeight: 'Aumentar el alto',
+      decreaseHeight: 'Reducir el alto',
+    },
     saved: 'Zonas ignoradas guardadas',
   },
   additionalReferences: {
@@ -99,6 +110,6 @@ export const rooms: Translation<'rooms'> = {
     removeTitle: '¿Quitar esta referencia?',
     removeMessage: 'Las fotos parecidas podrían volver a marcarse.',
     remove: 'Quitar',
-    removed: 'Referencia quitada',
+    removed: 'Se quitó la referencia',
   },
 };

@@ -1,6 +1,8 @@
 import type { Translation } from '../translation';
 
 export const status: Translation<'status'> = {
+  flaggedCount_one: '{{count}} marcada',
+  flaggedCount_other: '{{count}} marcadas',
   roomCheck: {
     pending: 'Pendiente',
     comparing: 'Comparando',
