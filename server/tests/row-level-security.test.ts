@@ -112,6 +112,12 @@ it('rejects an access grant that a Reporter writes for themselves', async () => 
   await expect(insertion).rejects.toThrow('violates row-level security policy');
 });
 
+it.each(["role = 'manager'", 'scope_all = true'])('rejects a Reporter setting their own %s', async (assignment) => {
+  const update = queryAsUser(scopedReporter, `update users set ${assignment}`);
+
+  await expect(update).rejects.toThrow('violates row-level security policy');
+});
+
 it("rejects a Reporter's approval", async () => {
   const update = queryAsUser(scopedReporter, `update inspections set status = 'approved'`);
 

@@ -91,13 +91,10 @@ async function loadRetakeRequests(
 export async function listRetakeRequests(
   { tx, user }: RequestContext,
   { cursor, limit }: PageQuery,
-): Promise<Page<RetakeRequest> & { totalCount: number }> {
+): Promise<Page<RetakeRequest>> {
   const isInInbox = and(eq(retakeRequests.assignedTo, user.id), eq(retakeRequests.status, 'open'));
   const rows = await loadRetakeRequests(tx, and(isInInbox, buildCursorCondition(cursor, sortOrder)), limit + 1);
-  return {
-    ...createPage(rows, limit, ({ createdAt, id }) => [createdAt, id]),
-    totalCount: await tx.$count(retakeRequests, isInInbox),
-  };
+  return createPage(rows, limit, ({ createdAt, id }) => [createdAt, id]);
 }
 
 export async function getRetakeRequest(context: RequestContext, retakeRequestId: string): Promise<RetakeRequest> {

@@ -32,7 +32,6 @@ it("lists the request in the Reporter's inbox with its reason and photo", async 
   const response = await reporterClient.get('/retake-requests');
 
   expect(response.body).toMatchObject({
-    totalCount: 1,
     items: [{ reason: 'The bed still needs making.', room: { name: 'Bedroom' }, photo: { findings: [{ x: 0.25 }] } }],
   });
 });
@@ -149,8 +148,8 @@ it("moves a reassigned request to the new assignee's inbox", async () => {
 
   await managerClient.post(`/retake-requests/${retakeRequestId}/reassignment`).send({ assigneeId: colleague.id });
 
-  expect((await reporterClient.get('/retake-requests')).body.totalCount).toBe(0);
-  expect((await colleagueClient.get('/retake-requests')).body.totalCount).toBe(1);
+  expect((await reporterClient.get('/retake-requests')).body.items).toHaveLength(0);
+  expect((await colleagueClient.get('/retake-requests')).body.items).toHaveLength(1);
 });
 
 it('cancels open requests when their listing is deleted', async () => {

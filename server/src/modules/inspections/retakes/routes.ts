@@ -41,7 +41,7 @@ export const retakeRoutes: Route[] = [
     path: '/retake-requests',
     minimumRole: 'reporter',
     query: pageQuerySchema,
-    response: createPageSchema(retakeRequestSchema).extend({ totalCount: z.int() }),
+    response: createPageSchema(retakeRequestSchema),
     handler: (context, { query }) => listRetakeRequests(context, query),
   }),
   defineRoute({
