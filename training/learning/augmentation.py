@@ -27,22 +27,22 @@ def recolor_scene(rng: Generator, images: list[Array]) -> list[Array]:
 
 
 def add_light_patch(rng: Generator, image: Array) -> Array:
-    """Multiply a sheared row of window panes by a gain: sunlight above 1, a shadow below."""
+    """Draw a sheared row of window panes as a soft shadow or as sunlight."""
     size = len(image)
     mask = np.zeros((size, size), np.float32)
     origin, axes = rng.uniform(0, size, 2), rng.normal(0, size * rng.uniform(0.08, 0.3), (2, 2))
     for index in range(rng.integers(1, 4)):
         corners = np.array([(0, 0), (1, 0), (1, 1), (0, 1)]) + np.array([1.15 * index, 0])
         cv2.fillConvexPoly(mask, (origin + corners @ axes).astype(np.int32), 1)
-    if rng.random() < 0.6:
-        gain, sigma = rng.uniform(0.15, 0.7) * np.array([1, 0.88, 0.7]) ** rng.uniform(0, 1.5), rng.uniform(0.6, 2)
-    else:
-        gain, sigma = np.full(3, -rng.uniform(0.1, 0.35)), rng.uniform(2, 6)
-    return image * (1 + cv2.GaussianBlur(mask, (0, 0), sigma)[..., None] * gain.astype(np.float32))
+    if rng.random() < 0.25:
+        return image * (1 - rng.uniform(0.1, 0.35) * cv2.GaussianBlur(mask, (0, 0), rng.uniform(2, 6))[..., None])
+    gain = (rng.uniform(0.4, 2.6) * np.array([1, 0.88, 0.7]) ** rng.uniform(0, 1.5)).astype(np.float32)
+    # Saturates towards white, as a camera's tone curve does.
+    return 1 - (1 - image) ** (1 + gain * cv2.GaussianBlur(mask, (0, 0), rng.uniform(0.6, 2))[..., None])
 
 
 def vary_lighting(rng: Generator, image: Array, strength: float) -> Array:
-    if rng.random() < 0.2 * strength:
+    if rng.random() < 0.35 * strength:
         image = add_light_patch(rng, image)
     cell_count = rng.integers(2, 6)
     log_gains = rng.normal(0, 0.1, (cell_count, cell_count, 1)) + rng.normal(0, 0.02, (cell_count, cell_count, 3))
@@ -54,8 +54,8 @@ def vary_lighting(rng: Generator, image: Array, strength: float) -> Array:
 
 def simulate_camera(rng: Generator, image: Array) -> Array:
     """Add blur or sharpening, sensor noise and JPEG artefacts."""
-    if rng.random() < 0.2:
-        image = cv2.GaussianBlur(image, (0, 0), sigmaX=rng.uniform(0.3, 1.4), sigmaY=rng.uniform(0.3, 1.4))
+    if rng.random() < 0.15:
+        image = cv2.GaussianBlur(image, (0, 0), sigmaX=rng.uniform(0.3, 1.1), sigmaY=rng.uniform(0.3, 1.1))
     else:
         amount = rng.uniform(0, 0.9)
         image = cv2.addWeighted(image, 1 + amount, cv2.GaussianBlur(image, (5, 5), 0.9), -amount, 0)
@@ -68,5 +68,5 @@ def simulate_camera(rng: Generator, image: Array) -> Array:
 
 
 def augment_photos(rng: Generator, images: list[Array]) -> list[Array]:
-    strength = rng.uniform(0.1, 1.2)
+    strength = rng.uniform(0.1, 1)
     return [simulate_camera(rng, vary_lighting(rng, image, strength)) for image in recolor_scene(rng, images)]

@@ -52,7 +52,7 @@ def load_flow(path: Path, width: int, height: int) -> Array:
 
 def sample_crop_positions(rng: Generator, width: int, height: int, crop_size: int) -> Array:
     """Return the check position (x, y) of each pixel of a randomly scaled and mirrored crop."""
-    extents = crop_size * rng.triangular(0.7, 1.05, 1.35) * rng.uniform(0.92, 1.08, 2)
+    extents = crop_size * rng.triangular(0.85, 1.05, 1.35) * rng.uniform(0.92, 1.08, 2)
     axes = []
     for extent, length in zip(np.minimum(extents, (width - 1, height - 1)), (width, height), strict=True):
         # Clipping a wider range samples the edges of the frame as often as its centre.
@@ -80,7 +80,7 @@ def create_sample(rng: Generator, pair: Pair, crop_size: int) -> Sample:
     height, width = check_state.object_indices.shape
     check_positions = sample_crop_positions(rng, width, height, crop_size)
     flow = cv2.remap(load_flow(pair.map_path, width, height), check_positions, None, cv2.INTER_LINEAR)
-    if rng.random() < 0.3:
+    if rng.random() < 0.15:
         flow += sample_smooth_field(rng, crop_size, int(rng.integers(2, 7)), 2) * rng.uniform(0.5, 3)
     reference_positions = check_positions + flow
     overlap = cv2.inRange(reference_positions, (-0.5, -0.5), (width - 0.5, height - 0.5)) > 0

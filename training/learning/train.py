@@ -19,9 +19,11 @@ from learning.samples import create_sample
 
 SEED = 0
 # (crop size, crops per process). Small crops give more varied batches; large ones show whole beds.
-BATCH_SHAPES = ((128, 10), (160, 7), (224, 4))
+BATCH_SHAPES = ((128, 8), (160, 5), (224, 3))
 WARMUP_STEP_COUNT = 50
 DECAY_FRACTION = 0.7
+# Small batches have noisy statistics, so the last steps normalize as inference does.
+FROZEN_BATCH_NORM_FRACTION = 0.25
 CHECKPOINT_INTERVAL = 100
 
 
@@ -75,6 +77,7 @@ def train_network(pairs: list[Pair], checkpoint_path: Path, step_count: int) -> 
     parallel_network = DistributedDataParallel(network, broadcast_buffers=False)
     losses = []
     for step in range(first_step, step_count):
+        network.train(step < (1 - FROZEN_BATCH_NORM_FRACTION) * step_count)
         rng = np.random.default_rng([SEED, step, distributed.get_rank()])
         reference, check, overlap, target, weight = create_batch(rng, pairs, *BATCH_SHAPES[step % len(BATCH_SHAPES)])
         loss = compute_loss(parallel_network(reference, check, overlap), target, weight)
