@@ -43,6 +43,12 @@ export async function installJobQueues(database: Database, jobs: Job[]): Promise
   }
   await boss.stop({ graceful: false });
 
+  // pg-boss has no index in its fetch order, so without this one every fetch sorts the whole backlog.
+  await database.query(`
+    create index if not exists job_fetch_index on pgboss.job (name, priority desc, created_on, id)
+    where state < 'active'
+  `);
+
   // A user transaction can enqueue, but cannot read any job's payload.
   await database.query(`
     grant usage on schema pgboss to ${applicationRole.name};
