@@ -4,7 +4,8 @@ import { UnprocessableError } from '../../http/errors.ts';
 
 const MAX_PIXEL_COUNT = 64_000_000;
 const MAX_LONG_EDGE = 2048;
-const JPEG_QUALITY = 85;
+/** Optimized Huffman tables would save 5% of the size, but take half as long again and buffer the whole image. */
+const JPEG_OPTIONS = { quality: 85, optimiseCoding: false };
 const MIN_MEAN_LUMA = 0.08;
 /** The phone measures luma with another resampler; a photo that it accepted must not be rejected here. */
 const LUMA_TOLERANCE = 0.005;
@@ -37,7 +38,7 @@ async function encodePhoto(bytes: Buffer): Promise<NormalizedPhoto> {
     .autoOrient()
     .resize(MAX_LONG_EDGE, MAX_LONG_EDGE, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: JPEG_QUALITY })
+    .jpeg(JPEG_OPTIONS)
     .toBuffer({ resolveWithObject: true })
     .catch(throwCorruptError);
 
