@@ -1,7 +1,4 @@
-import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
-import { and, between, count, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, between, count, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Transaction } from '../../../db/database.ts';
 import { inspections, listings, retakeRequests, rooms } from '../../../db/schema/index.ts';
 import type { RequestContext } from '../../../dependencies.ts';
@@ -9,37 +6,28 @@ import type { Overview, OverviewQuery } from './schemas.ts';
 
 const MOST_FLAGGED_ROOM_COUNT = 5;
 
+const isSubmitted = isNotNull(inspections.submittedAt);
 const wasFlagged = sql`${inspections.everFlaggedRoomIds} <> '{}'`;
 
-function buildRangeCondition({ fromDate, toDate }: OverviewQuery): SQL | undefined {
-  return and(between(inspections.localDate, fromDate, toDate), isNotNull(inspections.submittedAt));
-}
-
-async function countByDate(tx: Transaction, condition: SQL | undefined): Promise<Map<string, number>> {
+async function countInspectionsPerDay(tx: Transaction, { fromDate, toDate }: OverviewQuery): Promise<Overview['days']> {
+  const date = sql<string>`day::date`;
+  const isSubmittedOnDate = and(eq(inspections.localDate, date), isSubmitted);
   const rows = await tx
-    .select({ date: inspections.localDate, inspectionCount: count() })
-    .from(inspections)
-    .where(condition)
-    .groupBy(inspections.localDate);
-  return new Map(rows.map(({ date, inspectionCount }) => [date, inspectionCount]));
-}
-
-async function countInspectionsPerDay(tx: Transaction, query: OverviewQuery): Promise<Overview['days']> {
-  const inspectionCounts = await countByDate(tx, buildRangeCondition(query));
-  const flaggedCounts = await countByDate(tx, and(buildRangeCondition(query), wasFlagged));
-
-  return eachDayOfInterval({ start: parseISO(query.fromDate), end: parseISO(query.toDate) }).map((day) => {
-    const date = lightFormat(day, 'yyyy-MM-dd');
-    const inspectionCount = inspectionCounts.get(date) ?? 0;
-    return { date, inspectionCount, firstTimePassCount: inspectionCount - (flaggedCounts.get(date) ?? 0) };
-  });
+    .select({
+      date,
+      inspectionCount: tx.$count(inspections, isSubmittedOnDate),
+      flaggedCount: tx.$count(inspections, and(isSubmittedOnDate, wasFlagged)),
+    })
+    .from(sql`generate_series(${fromDate}::timestamp, ${toDate}::timestamp, '1 day') as day`)
+    .orderBy(date);
+  return rows.map(({ flaggedCount, ...day }) => ({ ...day, firstTimePassCount: day.inspectionCount - flaggedCount }));
 }
 
 function listMostFlaggedRooms(tx: Transaction, query: OverviewQuery): Promise<Overview['mostFlaggedRooms']> {
   const flags = tx
     .select({ roomId: sql<string>`unnest(${inspections.everFlaggedRoomIds})`.as('flagged_room_id') })
     .from(inspections)
-    .where(and(buildRangeCondition(query), wasFlagged))
+    .where(and(between(inspections.localDate, query.fromDate, query.toDate), isSubmitted, wasFlagged))
     .as('flags');
   const topRooms = tx
     .select({ roomId: flags.roomId, flaggedCount: count().as('flagged_count') })
