@@ -14,7 +14,8 @@ import {
 import { startProcess } from '@tests/support/upload-queue/simulated-process';
 import { createUnreliableServer, FAULTS } from '@tests/support/upload-queue/unreliable-server';
 
-import { getLocalInspections, getShots } from './local-inspections';
+import { getLocalInspections } from './local-inspections';
+import { getShots } from './snapshot-listing';
 import { startInspection } from './snapshots/stored-inspections';
 import type { UploadQueue } from './upload-queue';
 
