@@ -3,10 +3,10 @@
 set -euo pipefail
 cd "$(dirname "$0")"
 
-readonly ROOM_COUNT=300
-readonly STEP_COUNT=15000
+readonly ROOM_COUNT=122
+readonly STEP_COUNT=11000
 # Part of the recipe: each training process adds its crops to the batch.
-readonly TRAINING_PROCESS_COUNT=2
+readonly TRAINING_PROCESS_COUNT=3
 readonly DATA_DIRECTORY="$PWD/data"
 readonly DENOISER_LIBRARY="${CONDA_PREFIX:?activate the environment of environment.yml}/lib/libOpenImageDenoise.so"
 export OMP_NUM_THREADS=1 OPENBLAS_NUM_THREADS=1 PYTHONPATH="$PWD"

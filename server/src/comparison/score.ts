@@ -3,7 +3,7 @@ import type { Finding } from './types.ts';
 
 /** A region with a smaller confidentArea is noise. All three are fractions of the frame. */
 const MIN_CONFIDENT_AREA = 0.0004;
-const MIN_MAJOR_CONFIDENT_AREA = 0.0006;
+const MIN_MAJOR_CONFIDENT_AREA = 0.0007;
 const MIN_MAJOR_AREA = 0.0015;
 
 /** @param comparedArea The fraction of the frame that both photos show and no ignore region covers. */
