@@ -23,8 +23,8 @@ function createProject(displayName, { watchPlugins, ...preset }, options) {
 
 module.exports = {
   testTimeout: 60_000,
-  // The default leaves one core idle, which on 2 cores doubles the run time.
-  maxWorkers: Math.min(availableParallelism(), 6),
+  // One more than the cores, because a worker spends about a third of its time waiting for timers.
+  maxWorkers: Math.min(availableParallelism() + 1, 6),
   projects: [
     createProject('ios', iosPreset),
     // Only screens and device services behave differently per platform.

@@ -6,6 +6,7 @@ import { createTemporaryDatabase } from '../../dev/databases.ts';
 import { memoizeImageComparer } from '../../dev/memoize-image-comparer.ts';
 import { readSamplePhoto } from '../../dev/sample-photos.ts';
 import { createComparisonPool } from '../../src/comparison/pool.ts';
+import type { ImageComparer } from '../../src/comparison/types.ts';
 import { withSystemTransaction } from '../../src/db/database.ts';
 import { organizations, type SubscriptionStatus } from '../../src/db/schema/index.ts';
 import { migrateDatabase } from '../../src/migrate.ts';
@@ -55,10 +56,21 @@ interface CommandMessage {
   options: unknown;
 }
 
+/** Loading the engine takes seconds, and many test files compare no photo. */
+function createLazyImageComparer(): ImageComparer {
+  let pool: ImageComparer | undefined;
+  return {
+    compareImages(input) {
+      pool ??= createComparisonPool({ threadCount: 1 });
+      return pool.compareImages(input);
+    },
+  };
+}
+
 async function startServer(): Promise<TestServer> {
   const server = await startTestServer({
     databaseUrl: await createTemporaryDatabase(),
-    imageComparer: memoizeImageComparer(createComparisonPool({ threadCount: 1 })),
+    imageComparer: memoizeImageComparer(createLazyImageComparer()),
     readPhoto: readSamplePhoto,
   });
   await migrateDatabase(server.database);
