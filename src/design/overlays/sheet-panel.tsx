@@ -121,5 +121,5 @@ const useStyles = createStyles(({ colors }) => ({
     paddingLeft: spacing.xl,
     paddingRight: spacing.sm,
   },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  title: { flex: 1, marginVertical: spacing.sm },
 }));
