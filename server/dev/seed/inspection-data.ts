@@ -85,7 +85,14 @@ const BATH_RETAKE: RetakeData = { room: 'Bathroom', reason: 'Something was left 
 export const PAST_INSPECTIONS: (InspectionData & { daysAgo: number; time: string })[] = [
   { daysAgo: 14, time: '11:05', listing: 'Room 204', reporter: 'scopedReporter' },
   { daysAgo: 13, time: '12:20', listing: 'Garden Studio', reporter: 'formerReporter' },
-  { daysAgo: 13, time: '13:40', listing: 'Room 206', reporter: 'reporter' },
+  {
+    daysAgo: 13,
+    time: '13:40',
+    listing: 'Room 206',
+    reporter: 'reporter',
+    defectViews: ['bed-foot'],
+    retakes: [BED_RETAKE],
+  },
   { daysAgo: 12, time: '10:50', listing: 'Marina Apartment', reporter: 'leavingReporter', approver: 'secondManager' },
   {
     daysAgo: 11,
