@@ -2,14 +2,23 @@ import { isFeatureless, normalizeContrast } from './alignment/contrast.ts';
 import { estimateSamplingMap, measureCorrelation } from './alignment/dense-flow.ts';
 import { fitHomography, isUpright } from './alignment/homography.ts';
 import { matchKeypoints } from './alignment/keypoints.ts';
-import { createSamplingMap, measureCoverage, warpReference, type SamplingMap } from './alignment/sampling-map.ts';
+import {
+  createBoxMask,
+  createSamplingMap,
+  measureCoverage,
+  measureMaskArea,
+  warpReference,
+  type SamplingMap,
+} from './alignment/sampling-map.ts';
 import { rotateImage, type RgbImage } from './decode.ts';
-import { IDENTITY_TRANSFORM, type Transform } from './geometry.ts';
+import { FULL_FRAME, IDENTITY_TRANSFORM, type Transform } from './geometry.ts';
 import { cv, withMatScope, type Mat } from './opencv.ts';
 
 /** Unrelated photos measure up to 0.2; photos of one view about 0.4 after a long step and a change of lighting. */
 const MIN_CORRELATION = 0.3;
 const MIN_REFERENCE_COVERAGE = 0.6;
+/** A wider view of the room can contain the whole reference, at too small a scale to show a defect. */
+const MIN_CHECK_OVERLAP = 0.6;
 
 /** The clockwise rotations to try on the check photo, each with the transform that undoes it. */
 const ROTATIONS = [
@@ -75,6 +84,7 @@ function refineAlignment(referenceContrast: Mat, checkContrast: Mat, transform: 
   const samplingMap = estimateSamplingMap(referenceContrast, checkContrast, transform);
   const isSameView =
     measureCoverage(samplingMap) >= MIN_REFERENCE_COVERAGE &&
+    measureMaskArea(createBoxMask(samplingMap, FULL_FRAME)) >= MIN_CHECK_OVERLAP &&
     measureCorrelation(referenceContrast, checkContrast, samplingMap) >= MIN_CORRELATION;
   return isSameView ? { transform, samplingMap } : null;
 }

@@ -87,6 +87,12 @@ describe('a photo of another view', () => {
     expect(await comparePhotos(bedReference, closeUp)).toEqual(VIEW_MISMATCH);
   });
 
+  it('reports a photo that is only half filled by the reference as view_mismatch', async () => {
+    const closeUp = await sharp(bedReference).extract({ left: 88, top: 40, width: 464, height: 348 }).toBuffer();
+
+    expect(await comparePhotos(closeUp, bedReference)).toEqual(VIEW_MISMATCH);
+  });
+
   it('reports a photo 1 px high as view_mismatch', async () => {
     const strip = await sharp(bedReference).resize(2048, 1).toBuffer();
 

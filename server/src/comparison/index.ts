@@ -1,5 +1,5 @@
 import { alignPhotos } from './align.ts';
-import { createBoxMask, type SamplingMap } from './alignment/sampling-map.ts';
+import { createBoxMask, measureMaskArea, type SamplingMap } from './alignment/sampling-map.ts';
 import { decodePhoto } from './decode.ts';
 import { detectChange } from './detect-change.ts';
 import { extractRegions } from './extract-regions.ts';
@@ -7,7 +7,7 @@ import { composeTransforms, FULL_FRAME, transformBox } from './geometry.ts';
 import { scoreRegions } from './score.ts';
 import type { Box, ComparisonInput, ComparisonResult } from './types.ts';
 
-/** Blocks its thread for about 100 ms; a server calls it through createComparisonPool. */
+/** Blocks its thread for about 150 ms; a server calls it through createComparisonPool. */
 export async function compareImages(input: ComparisonInput): Promise<ComparisonResult> {
   const pair = await alignPhotos(await decodePhoto(input.reference), await decodePhoto(input.check));
   if (!pair) {
@@ -17,7 +17,7 @@ export async function compareImages(input: ComparisonInput): Promise<ComparisonR
   const overlapMask = createBoxMask(pair.samplingMap, FULL_FRAME);
   const changeMap = await detectChange(pair, overlapMask);
   const comparedMask = excludeRegions(overlapMask, pair.samplingMap, input.ignoreRegions);
-  const comparedArea = comparedMask.reduce((count, value) => count + value, 0) / comparedMask.length;
+  const comparedArea = measureMaskArea(comparedMask);
   const { score, findings } = scoreRegions(extractRegions(changeMap, comparedMask), comparedArea);
 
   return {

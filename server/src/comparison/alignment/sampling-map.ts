@@ -57,6 +57,11 @@ export function createBoxMask({ positions }: SamplingMap, referenceBox: Box): Ui
   return mask;
 }
 
+/** Returns the fraction of the frame in which mask is 1. */
+export function measureMaskArea(mask: Uint8Array): number {
+  return mask.reduce((count, value) => count + value, 0) / mask.length;
+}
+
 /** Returns the fraction of the reference that the check photo shows. */
 export function measureCoverage({ positions }: SamplingMap): number {
   const isCellShown = new Uint8Array(COVERAGE_GRID_SIZE ** 2);
