@@ -1,4 +1,5 @@
 import { createPrivateKey } from 'node:crypto';
+import { constants, getPriority, setPriority } from 'node:os';
 import { z } from 'zod';
 import { createSmtpMailer } from './adapters/mailer/smtp-mailer.ts';
 import {
@@ -51,6 +52,8 @@ async function runWorker(): Promise<void> {
   });
   const dependencies = await createProductionDependencies(config);
 
+  // The comparison threads inherit this, so that on a shared machine a backlog does not delay the API's responses.
+  setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
   const imageComparer = createComparisonPool({ threadCount });
   const jobRunner = await startJobRunner({ ...dependencies, imageComparer, mailer, pushSender }, allJobs, threadCount);
   dependencies.logger.info({ threadCount }, 'worker started');
