@@ -25,7 +25,7 @@ export function DevButton({ label, accessibilityLabel, isSelected, onPress }: De
 }
 
 const styles = StyleSheet.create({
-  button: { paddingHorizontal: 3, paddingVertical: 7, borderRadius: 4, backgroundColor: '#2a3038', opacity: 0.35 },
-  selected: { backgroundColor: '#0b4596', opacity: 0.85 },
+  button: { paddingHorizontal: 3, paddingVertical: 7, borderRadius: 4, backgroundColor: '#2a3038', opacity: 0.65 },
+  selected: { backgroundColor: '#0b4596', opacity: 1 },
   label: { color: '#ffffff', fontSize: 10, textAlign: 'center' },
 });

@@ -2,7 +2,7 @@ import type { Translation } from '../translation';
 
 export const history: Translation<'history'> = {
   title: 'Historial',
-  searchAll: 'Buscar unidad o persona',
+  searchAll: 'Unidad o persona',
   searchOwn: 'Buscar unidad',
   emptyTitle: 'Aún no hay inspecciones',
   emptyAll: 'Cada inspección se guarda aquí, con sus fotos, horas y personas.',
