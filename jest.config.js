@@ -25,6 +25,8 @@ module.exports = {
   testTimeout: 60_000,
   // One more than the cores, because a worker spends about a third of its time waiting for timers.
   maxWorkers: Math.min(availableParallelism() + 1, 6),
+  // A worker retains the modules of the test files that it has run.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createProject('ios', iosPreset),
     // Only screens and device services behave differently per platform.
