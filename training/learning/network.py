@@ -61,7 +61,8 @@ class LocalMatcher(nn.Module):
         padded = functional.pad(swap_photos(descriptors), (0, 0, 0, 0, SEARCH_RADIUS, SEARCH_RADIUS))
         candidates = torch.cat([padded[:, offset : offset + height] for offset in range(row_count)], 2)
         columns = torch.arange(width)
-        range_penalty = 100.0 * ((columns[:, None] - columns).abs() > SEARCH_RADIUS).float().repeat(1, row_count)
+        # Not float(): it exports as a Cast, for which V8 takes 150 MB to compile onnxruntime-web's kernel.
+        range_penalty = torch.where((columns[:, None] - columns).abs() > SEARCH_RADIUS, 100.0, 0.0).repeat(1, row_count)
         scores = (descriptors * self.log_sharpness.exp()) @ candidates.transpose(2, 3) - range_penalty
         matches = scores.softmax(3) @ candidates
         similarity = (descriptors * matches).sum(3, keepdim=True)
