@@ -1,4 +1,4 @@
-import { isFeatureless, normalizeContrast } from './alignment/contrast.ts';
+import { isFeatureless, normalizeContrast, type PreparedPhoto } from './alignment/contrast.ts';
 import { estimateSamplingMap, measureCorrelation } from './alignment/dense-flow.ts';
 import { fitHomography, isUpright } from './alignment/homography.ts';
 import { matchKeypoints } from './alignment/keypoints.ts';
@@ -12,10 +12,10 @@ import {
 } from './alignment/sampling-map.ts';
 import { rotateImage, type RgbImage } from './decode.ts';
 import { FULL_FRAME, IDENTITY_TRANSFORM, type Transform } from './geometry.ts';
-import { cv, withMatScope, type Mat } from './opencv.ts';
+import { cv, withMatScope } from './opencv.ts';
 
-/** Unrelated photos measure up to 0.2; photos of one view about 0.4 after a long step and a change of lighting. */
-const MIN_CORRELATION = 0.3;
+/** Unrelated photos measure up to 0.3; photos of one view about 0.5 after a long step and a change of lighting. */
+const MIN_CORRELATION = 0.35;
 const MIN_REFERENCE_COVERAGE = 0.6;
 /** A wider view of the room can contain the whole reference, at too small a scale to show a defect. */
 const MIN_CHECK_OVERLAP = 0.6;
@@ -50,9 +50,14 @@ export async function alignPhotos(reference: RgbImage, check: RgbImage): Promise
     for (const { degrees, inverseRotation } of ROTATIONS) {
       const rotatedCheck = await rotateImage(check, degrees);
       const alignment = withMatScope((scope) =>
-        align(normalizeContrast(scope, reference), normalizeContrast(scope, rotatedCheck)),
+        align(
+          { image: reference, contrast: normalizeContrast(scope, reference) },
+          { image: rotatedCheck, contrast: normalizeContrast(scope, rotatedCheck) },
+        ),
       );
       if (alignment) {
+        // Trying further would let the flow stretch a close-up over the reference.
+        if (!hasEnoughOverlap(alignment.samplingMap)) return null;
         return {
           ...alignment,
           reference: warpImage(reference, alignment.samplingMap),
@@ -65,28 +70,32 @@ export async function alignPhotos(reference: RgbImage, check: RgbImage): Promise
   return null;
 }
 
-function alignByKeypoints(referenceContrast: Mat, checkContrast: Mat): Alignment | null {
-  const transform = fitHomography(matchKeypoints(referenceContrast, checkContrast));
-  return transform && isUpright(transform) ? refineAlignment(referenceContrast, checkContrast, transform) : null;
+function alignByKeypoints(reference: PreparedPhoto, check: PreparedPhoto): Alignment | null {
+  const transform = fitHomography(matchKeypoints(reference.contrast, check.contrast));
+  return transform && isUpright(transform) ? refineAlignment(reference, check, transform) : null;
 }
 
 /** For views with few keypoints: assumes that the photo was framed as the camera's overlay showed. */
-function alignByFraming(referenceContrast: Mat, checkContrast: Mat): Alignment | null {
+function alignByFraming(reference: PreparedPhoto, check: PreparedPhoto): Alignment | null {
   const transform = IDENTITY_TRANSFORM;
-  if (isFeatureless(referenceContrast) && isFeatureless(checkContrast)) {
-    return { transform, samplingMap: createSamplingMap(checkContrast.size(), transform) };
+  if (isFeatureless(reference.contrast) && isFeatureless(check.contrast)) {
+    return { transform, samplingMap: createSamplingMap(check.contrast.size(), transform) };
   }
-  return refineAlignment(referenceContrast, checkContrast, transform);
+  return refineAlignment(reference, check, transform);
 }
 
 /** Adds dense flow to transform, and returns null unless the photos then agree. */
-function refineAlignment(referenceContrast: Mat, checkContrast: Mat, transform: Transform): Alignment | null {
-  const samplingMap = estimateSamplingMap(referenceContrast, checkContrast, transform);
-  const isSameView =
-    measureCoverage(samplingMap) >= MIN_REFERENCE_COVERAGE &&
-    measureMaskArea(createBoxMask(samplingMap, FULL_FRAME)) >= MIN_CHECK_OVERLAP &&
-    measureCorrelation(referenceContrast, checkContrast, samplingMap) >= MIN_CORRELATION;
-  return isSameView ? { transform, samplingMap } : null;
+function refineAlignment(reference: PreparedPhoto, check: PreparedPhoto, transform: Transform): Alignment | null {
+  const samplingMap = estimateSamplingMap(reference, check, transform);
+  const correlation = measureCorrelation(reference.contrast, check.contrast, samplingMap);
+  return correlation >= MIN_CORRELATION ? { transform, samplingMap } : null;
+}
+
+function hasEnoughOverlap(map: SamplingMap): boolean {
+  return (
+    measureCoverage(map) >= MIN_REFERENCE_COVERAGE &&
+    measureMaskArea(createBoxMask(map, FULL_FRAME)) >= MIN_CHECK_OVERLAP
+  );
 }
 
 function warpImage(reference: RgbImage, map: SamplingMap): RgbImage {

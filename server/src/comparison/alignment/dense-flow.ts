@@ -1,11 +1,13 @@
 import { FULL_FRAME, type Transform } from '../geometry.ts';
 import { cv, withMatScope, type Mat, type MatScope } from '../opencv.ts';
-import { NEUTRAL_CONTRAST } from './contrast.ts';
+import { estimateCoarseFlow } from './coarse-flow.ts';
+import { NEUTRAL_CONTRAST, type PreparedPhoto } from './contrast.ts';
 import { createBoxMask, createSamplingMap, warpReference, type SamplingMap } from './sampling-map.ts';
 
 const REDUCTION_FACTOR = 2;
-const FLOW_PYRAMID_SCALE = 0.56;
-const FLOW_LEVEL_COUNT = 2;
+/** The coarse flow replaces an image pyramid, so the scale has no effect. */
+const FLOW_PYRAMID_SCALE = 0.5;
+const FLOW_LEVEL_COUNT = 0;
 /** In reduced pixels. Wider than a small object, so that the flow cannot shrink one that only the reference shows. */
 const FLOW_WINDOW_SIZE = 15;
 const ITERATION_COUNT = 2;
@@ -13,20 +15,17 @@ const POLYNOMIAL_SIZE = 5;
 const POLYNOMIAL_SIGMA = 1.1;
 
 /** Adds optical flow to the homography, because near and far objects shift differently when the camera moves. */
-export function estimateSamplingMap(referenceContrast: Mat, checkContrast: Mat, transform: Transform): SamplingMap {
+export function estimateSamplingMap(reference: PreparedPhoto, check: PreparedPhoto, transform: Transform): SamplingMap {
   return withMatScope((scope) => {
-    const size = checkContrast.size();
-    const { reference, check } = reduceToOverlap(
-      scope,
-      referenceContrast,
-      checkContrast,
-      createSamplingMap(size, transform),
-    );
+    const size = check.contrast.size();
+    const reduced = reduceToOverlap(scope, reference.contrast, check.contrast, createSamplingMap(size, transform));
 
-    const flow = scope.createMat();
+    const flow = estimateCoarseFlow(scope, reference.image, check.image, transform);
+    flow.convertTo(flow, cv.CV_32F, 1 / REDUCTION_FACTOR);
+    cv.resize(flow, flow, reduced.check.size());
     cv.calcOpticalFlowFarneback(
-      check,
-      reference,
+      reduced.check,
+      reduced.reference,
       flow,
       FLOW_PYRAMID_SCALE,
       FLOW_LEVEL_COUNT,
@@ -34,7 +33,7 @@ export function estimateSamplingMap(referenceContrast: Mat, checkContrast: Mat, 
       ITERATION_COUNT,
       POLYNOMIAL_SIZE,
       POLYNOMIAL_SIGMA,
-      0,
+      cv.OPTFLOW_USE_INITIAL_FLOW,
     );
     flow.convertTo(flow, cv.CV_32F, REDUCTION_FACTOR);
     cv.resize(flow, flow, size);

@@ -2,8 +2,8 @@ import type { Point } from '../geometry.ts';
 import { cv, withMatScope, type Mat, type MatScope } from '../opencv.ts';
 
 /** Coarse levels survive parallax and repeated patterns, and matches between levels absorb a change of zoom. */
-const LEVEL_SCALES = [1, 0.7, 0.5];
-const KEYPOINTS_PER_LEVEL = 280;
+const LEVEL_SCALES = [0.8, 0.57, 0.4];
+const KEYPOINTS_PER_LEVEL = 220;
 const MIN_CORNER_QUALITY = 0.01;
 /** In pixels of a level. Spreads keypoints over the room, where a patterned blanket would take them all. */
 const MIN_KEYPOINT_SPACING = 4;
