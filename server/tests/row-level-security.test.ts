@@ -69,6 +69,16 @@ it.each(['users', 'listings', ...LISTING_TABLES])(
   },
 );
 
+it('shows an administrator only the daily counts of their organization', async () => {
+  const { rows } = await queryAsUser(scenario.admin, 'select distinct org_id from daily_inspection_counts');
+
+  expect(rows).toEqual([{ org_id: orgId }]);
+});
+
+it("hides the organization's daily counts from a Manager", async () => {
+  expect((await queryAsUser(manager, 'select from daily_inspection_counts')).rows).toEqual([]);
+});
+
 it("hides colleagues' password hashes from a Reporter", async () => {
   const { rows } = await queryAsUser(scopedReporter, 'select from user_credentials where user_id <> $1', [
     scopedReporter.id,

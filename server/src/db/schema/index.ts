@@ -9,3 +9,4 @@ export * from './listings.ts';
 export * from './media.ts';
 export * from './references.ts';
 export * from './reports.ts';
+export * from './statistics.ts';

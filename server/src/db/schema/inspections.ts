@@ -75,7 +75,7 @@ export const inspections = pgTable(
     defineEnumCheck('inspections_status_check', table.status, INSPECTION_STATUSES),
     index('inspections_history_index').on(table.orgId, table.localDate, table.startedAt, table.id),
     index('inspections_status_index').on(table.orgId, table.status, table.localDate, table.startedAt, table.id),
-    // The next four hold orgId and listingId, which the policy reads, so that scanning them needs no table access.
+    // The next three hold orgId and listingId, which the policy reads, so that scanning them needs no table access.
     index('inspections_listing_index').on(table.listingId, table.localDate, table.startedAt, table.id, table.orgId),
     index('inspections_reporter_index').on(
       table.reporterId,
@@ -85,9 +85,6 @@ export const inspections = pgTable(
       table.orgId,
       table.listingId,
     ),
-    index('inspections_submitted_index')
-      .on(table.orgId, table.localDate, table.listingId)
-      .where(sql`submitted_at is not null`),
     index('inspections_flagged_index')
       .on(table.orgId, table.localDate, table.listingId, table.everFlaggedRoomIds)
       .where(sql`submitted_at is not null and ever_flagged_room_ids <> '{}'`),

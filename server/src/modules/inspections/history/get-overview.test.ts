@@ -1,6 +1,10 @@
 import { beforeEach, expect, it } from 'vitest';
 import { createApiClient } from '../../../../tests/support/api-client.ts';
-import { createSubmittedInspection, requestRetake } from '../../../../tests/support/inspection-factories.ts';
+import {
+  createSubmittedInspection,
+  requestRetake,
+  startInspection,
+} from '../../../../tests/support/inspection-factories.ts';
 import { createListingScenario, createReviewScenario } from '../../../../tests/support/scenario-factories.ts';
 import { server } from '../../../../tests/support/test-server.ts';
 
@@ -19,6 +23,29 @@ it('counts inspections and first-time passes for each day', async () => {
     { date: '2027-01-05', inspectionCount: 0, firstTimePassCount: 0 },
     { date: '2027-01-06', inspectionCount: 2, firstTimePassCount: 1 },
   ]);
+});
+
+it('does not count an inspection before its submission', async () => {
+  const scenario = await createListingScenario(server);
+  await startInspection(server, scenario);
+
+  expect((await getOverview(scenario)).days.at(-1)).toMatchObject({ inspectionCount: 0 });
+});
+
+it('counts each of several simultaneous submissions', async () => {
+  const scenario = await createListingScenario(server);
+
+  await Promise.all(Array.from({ length: 4 }, () => createSubmittedInspection(server, scenario)));
+
+  expect((await getOverview(scenario)).days.at(-1)).toMatchObject({ inspectionCount: 4, firstTimePassCount: 4 });
+});
+
+it('withdraws a first-time pass when a Manager requests a retake', async () => {
+  const scenario = await createReviewScenario(server, 'passed');
+
+  await requestRetake(server, scenario);
+
+  expect((await getOverview(scenario)).days.at(-1)).toMatchObject({ inspectionCount: 1, firstTimePassCount: 0 });
 });
 
 it('ranks the rooms that were flagged', async () => {

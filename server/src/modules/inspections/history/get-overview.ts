@@ -1,6 +1,6 @@
 import { and, between, count, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Transaction } from '../../../db/database.ts';
-import { inspections, listings, retakeRequests, rooms } from '../../../db/schema/index.ts';
+import { dailyInspectionCounts, inspections, listings, retakeRequests, rooms } from '../../../db/schema/index.ts';
 import type { RequestContext } from '../../../dependencies.ts';
 import type { Overview, OverviewQuery } from './schemas.ts';
 
@@ -9,18 +9,18 @@ const MOST_FLAGGED_ROOM_COUNT = 5;
 const isSubmitted = isNotNull(inspections.submittedAt);
 const wasFlagged = sql`${inspections.everFlaggedRoomIds} <> '{}'`;
 
-async function countInspectionsPerDay(tx: Transaction, { fromDate, toDate }: OverviewQuery): Promise<Overview['days']> {
+function countInspectionsPerDay(tx: Transaction, { fromDate, toDate }: OverviewQuery): Promise<Overview['days']> {
   const date = sql<string>`day::date`;
-  const isSubmittedOnDate = and(eq(inspections.localDate, date), isSubmitted);
-  const rows = await tx
+  const { localDate, submittedCount, flaggedCount } = dailyInspectionCounts;
+  return tx
     .select({
       date,
-      inspectionCount: tx.$count(inspections, isSubmittedOnDate),
-      flaggedCount: tx.$count(inspections, and(isSubmittedOnDate, wasFlagged)),
+      inspectionCount: sql<number>`coalesce(${submittedCount}, 0)`,
+      firstTimePassCount: sql<number>`coalesce(${submittedCount} - ${flaggedCount}, 0)`,
     })
     .from(sql`generate_series(${fromDate}::timestamp, ${toDate}::timestamp, '1 day') as day`)
+    .leftJoin(dailyInspectionCounts, eq(localDate, date))
     .orderBy(date);
-  return rows.map(({ flaggedCount, ...day }) => ({ ...day, firstTimePassCount: day.inspectionCount - flaggedCount }));
 }
 
 function listMostFlaggedRooms(tx: Transaction, query: OverviewQuery): Promise<Overview['mostFlaggedRooms']> {
