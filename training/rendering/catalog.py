@@ -61,4 +61,12 @@ def load_model(model: Model) -> bpy.types.Mesh:
         inputs = material.node_tree.nodes["Principled BSDF"].inputs
         for name, value in (("Metallic", 0), ("Specular", 0.3), ("Roughness", 0.4), ("Alpha", 1), ("Transmission", 0)):
             inputs[name].default_value = value
+        remove_missing_textures(material)
     return data
+
+
+def remove_missing_textures(material: bpy.types.Material) -> None:
+    """Some models name a texture file that their library lacks, which Cycles would render as magenta."""
+    for node in list(material.node_tree.nodes):
+        if node.type == "TEX_IMAGE" and not Path(node.image.filepath).exists():
+            material.node_tree.nodes.remove(node)

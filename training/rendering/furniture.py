@@ -84,7 +84,7 @@ def add_bed(room: Room, width: float) -> None:
     for y, create_mesh in rows[: rng.integers(1, 4)]:
         for x in (-width / 4, width / 4) if width > 1.3 else (0,):
             room.add_textile(create_mesh, (x, y, 0.77), Role.PILLOW)
-    if rng.random() < 0.5:
+    if rng.random() < 0.7:
         towels = create_folded_towels(rng, materials.sample_fabric(0.6))
         room.add_item(towels, (rng.uniform(-0.3, 0.3), -1.7, 0.63), Role.REMOVABLE, rng.uniform(-20, 20))
 

@@ -2,8 +2,9 @@
 
 from collections.abc import Sequence
 
-from rendering.geometry import create_cylinder, create_lathe, create_transform
+from rendering.geometry import create_cylinder, create_lathe, create_sphere, create_transform
 from rendering.room import Lamp, Role, Room, create_light
+from rendering.sampling import sample_log_uniform
 from rendering.shaders import create_lampshade_material
 
 
@@ -24,6 +25,17 @@ def add_wall_lamp(room: Room, x: float) -> None:
     room.add_item(create_lathe([(0.06, -0.11), (0.06, 0.11)], shade_material), position)
     light = create_light("POINT", room.frame @ create_transform(position), shadow_soft_size=0.03)
     room.lamps.append(Lamp(light, 6, shade_material))
+
+
+def add_bare_bulb(room: Room, x: float) -> None:
+    """Add a bulb or a tube on a wall. It saturates the camera and casts a bright halo on the wall."""
+    rng, glass_material = room.rng, create_lampshade_material()
+    position = (x, -rng.uniform(0.07, 0.2), room.height - rng.uniform(0.25, 0.9))
+    socket = create_cylinder(0.03, position[1], 0, room.materials.sample_solid()).rotate("X", 90)
+    bulb = create_sphere(0.045, glass_material).scale(1 if rng.random() < 0.7 else 8, 1, 1)
+    room.add_item(socket + bulb, position)
+    light = create_light("POINT", room.frame @ create_transform(position), shadow_soft_size=0.03)
+    room.lamps.append(Lamp(light, sample_log_uniform(rng, 10, 60), glass_material, emission_strength=25))
 
 
 def add_ceiling_lamp(room: Room) -> None:

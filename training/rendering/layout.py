@@ -8,14 +8,16 @@ from rendering.architecture import add_railing, add_wall, add_window_wall
 from rendering.catalog import load_model
 from rendering.furniture import add_chair, add_table
 from rendering.geometry import create_box, create_transform
-from rendering.lamps import add_ceiling_lamp
+from rendering.lamps import add_bare_bulb, add_ceiling_lamp
 from rendering.placement import OFFSCREEN_POSITION
 from rendering.props import PROP_FACTORIES
 from rendering.room import Role, Room
 from rendering.sampling import sample_option
 
 CATALOG_PROP_COUNT = 18
-TERRACE_PROBABILITY = 0.1
+TERRACE_PROBABILITY = 0.08
+BARE_BULB_PROBABILITY = 0.25
+FREESTANDING_FURNITURE_PROBABILITY = 0.65
 
 
 class Group(NamedTuple):
@@ -62,6 +64,22 @@ def add_window_seating(room: Room) -> None:
     room.add_view_target((x, -0.6, 0.75))
 
 
+def add_freestanding_furniture(room: Room) -> None:
+    """Add furniture away from the walls. It is near the camera, so a step shifts it far against the background."""
+    rng = room.rng
+    position = (rng.uniform(-0.8, 0.8), room.depth / 2 - rng.uniform(2.3, 2.9), 0)
+    with room.use_frame(create_transform(position, rng.uniform(0, 360))):
+        if rng.random() < 0.5:
+            add_table(room, (0, 0, 0), rng.uniform(0.6, 1.2), rng.uniform(0.5, 0.8), rng.uniform(0.45, 0.9))
+        else:
+            model = sample_option(rng, [model for model in room.catalog.furniture if model.size.max() < 1.3])
+            room.add_mesh_data(load_model(model), (0, 0, 0), Role.FIXED)
+        for index in range(rng.integers(1, 4)):
+            with room.use_frame(create_transform(degrees=100 * index)):
+                add_chair(room, (0, rng.uniform(0.55, 0.8), 0), rng.normal(0, 20))
+        room.add_view_target((0, 0, 0.6))
+
+
 def add_props(room: Room) -> None:
     """Add the pool of small objects from which each view takes its clutter and its added items."""
     for create_prop in PROP_FACTORIES * 2:
@@ -96,3 +114,7 @@ def build_room(room: Room) -> None:
             else:
                 add_wall(room, length, material)
                 furnish_wall(room, length - 1.1, sample_option(rng, SECONDARY_GROUPS))
+            if index not in daylight_walls and rng.random() < BARE_BULB_PROBABILITY:
+                add_bare_bulb(room, rng.uniform(-0.3, 0.3) * length)
+    if rng.random() < FREESTANDING_FURNITURE_PROBABILITY:
+        add_freestanding_furniture(room)

@@ -36,18 +36,18 @@ class Lighting:
         tree.links.new(self.ambient_node.outputs[0], tree.nodes["Background"].inputs[0])
 
     def randomize_lights(self, rng: Generator) -> None:
-        daylight = sample_option(rng, [1, 1, 1, 0.8, 0.25, 0])
-        sky_color, lamp_color = get_light_color(rng.uniform(-0.55, 0.1)), get_light_color(rng.triangular(-0.1, 1, 1.2))
-        are_lamps_on = daylight < 0.5 or rng.random() < 0.2
+        daylight = sample_option(rng, [1, 1, 1, 0.8, 0.25, 0, 0])
+        sky_color, lamp_color = get_light_color(rng.uniform(-0.55, 0.1)), get_light_color(rng.triangular(-0.4, 1, 1.2))
+        are_lamps_on = daylight < 0.5 or rng.random() < 0.3
         self.set_sun(rng, rng.uniform(2.5, 7) if daylight == 1 else 0)
         for light in self.room.window_lights:
             power = WINDOW_WATTS_PER_SQUARE_METRE * light.data.size * light.data.size_y
             set_light(light, power * daylight * rng.uniform(0.6, 1.3), sky_color)
         for lamp in self.room.lamps:
-            level = rng.uniform(0.5, 1.4) if are_lamps_on and rng.random() < 0.85 else 0
+            level = rng.uniform(0.5, 1.4) if are_lamps_on and rng.random() < 0.75 else 0
             set_light(lamp.light, lamp.power * level, lamp_color)
             emission = lamp.shade_material.node_tree.nodes["emission"]
-            emission.inputs["Strength"].default_value = level * sample_log_uniform(rng, 0.6, 3)
+            emission.inputs["Strength"].default_value = lamp.emission_strength * level * sample_log_uniform(rng, 0.6, 3)
         ambient = 0.19 * daylight * np.sqrt(sky_color) + 0.1 * are_lamps_on * lamp_color
         exterior = (1.3 * daylight * sample_log_uniform(rng, 0.8, 3) + 0.02) * rng.uniform(0.8, 1.1, 3)
         self.ambient_node.inputs[1].default_value = (*ambient * rng.triangular(0.2, 1, 1.3), 1)

@@ -71,5 +71,5 @@ class MaterialSampler:
     def sample_wall(self) -> Material:
         rng = self.rng
         if rng.random() < 0.75:
-            return create_solid_material(sample_color(rng, 0.65) ** rng.uniform(0.35, 0.8) * 0.96, 1)
+            return create_solid_material(sample_color(rng, 0.55) ** rng.uniform(0.3, 1.1) * 0.96, 1)
         return self.sample_tiles() if rng.random() < 0.7 else self.sample_fabric()

@@ -39,8 +39,8 @@ def sample_prop_matrix(room: Room, item: Item, point: Vector) -> Matrix:
     """Return a random pose and size for a prop at `point`; props on the floor are larger."""
     rng = room.rng
     size = np.ptp(np.array(item.instance.bound_box), axis=0).max()
-    size_range = (0.2, 0.6) if point.z < MAX_FLOOR_Z else (0.12, 0.36)
-    scale = np.clip(size * rng.uniform(0.6, 1.2), *size_range) / size
+    size_range = (0.14, 0.6) if point.z < MAX_FLOOR_Z else (0.1, 0.36)
+    scale = np.clip(size * rng.uniform(0.45, 1.2), *size_range) / size
     tilt = create_transform(degrees=90 if rng.random() < 0.1 else 0, axis="Y")
     orientation = create_transform(degrees=rng.uniform(0, 360)) @ tilt @ Matrix.Scale(scale, 4)
     return create_resting_matrix(item, point, orientation)

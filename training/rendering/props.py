@@ -61,6 +61,12 @@ def create_box_stack(rng: Generator, materials: MaterialSampler) -> Mesh:
     )
 
 
+def create_flat_item(rng: Generator, materials: MaterialSampler) -> Mesh:
+    """Create a phone, a remote control, a wallet or a thin book."""
+    material = materials.screen if rng.random() < 0.35 else materials.sample_prop()
+    return create_box(rng.uniform(0.18, 0.3), rng.uniform(0.06, 0.2), (0, rng.uniform(0.015, 0.04)), material, 0.005)
+
+
 def create_bag(rng: Generator, materials: MaterialSampler) -> Mesh:
     neck_radius = sample_option(rng, [0.02, 0.2])
     profile = [(0, 0), (0.2, 0), (0.24, 0.16), (0.19, 0.34), (neck_radius, 0.42), (neck_radius + 0.04, 0.5)]
@@ -113,6 +119,7 @@ PROP_FACTORIES = (
     create_box_stack,
     create_clothes,
     create_container,
+    create_flat_item,
     create_plant,
     create_rubbish,
     create_towel_stack,

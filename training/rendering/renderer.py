@@ -13,7 +13,7 @@ from rendering.room import link_object
 
 SOCKET_BY_PASS = {"color": "Image", "albedo": "Denoising Albedo", "normal": "Normal", "index": "IndexOB"}
 CYCLES_SETTINGS = {
-    "samples": 4,
+    "samples": 3,
     "use_denoising": False,
     "use_adaptive_sampling": False,
     "use_auto_tile": False,

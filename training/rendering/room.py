@@ -44,6 +44,7 @@ class Lamp(NamedTuple):
     light: bpy.types.Object
     power: float
     shade_material: bpy.types.Material
+    emission_strength: float = 1
 
 
 class Hit(NamedTuple):

@@ -9,7 +9,7 @@ from rendering.room import Item, Role, Room
 from rendering.sampling import sample_log_uniform, sample_option
 
 # Maximum harmless (translation per axis in metres, rotation in degrees) from the rest pose.
-JITTER_BY_ROLE = {Role.MOVABLE: (0.025, 4), Role.PILLOW: (0.02, 3), Role.PROP: (0.014, 8), Role.REMOVABLE: (0.015, 0)}
+JITTER_BY_ROLE = {Role.MOVABLE: (0.025, 4), Role.PILLOW: (0.02, 3), Role.PROP: (0.016, 8), Role.REMOVABLE: (0.02, 0)}
 UNMADE_BED_PROBABILITY = 0.13
 MIN_MOVE_DISTANCE = 0.4
 
@@ -37,7 +37,7 @@ class View:
 
     def add_clutter(self) -> None:
         """Make some props part of the clean state, mostly on furniture."""
-        for _ in range(round(sample_log_uniform(self.rng, 3, 20))):
+        for _ in range(round(sample_log_uniform(self.rng, 4, 26))):
             if len(self.support_points) < 10:
                 return
             point = max((sample_option(self.rng, self.support_points) for _ in range(2)), key=lambda point: point.z)
