@@ -3,8 +3,8 @@
 set -euo pipefail
 cd "$(dirname "$0")"
 
-readonly ROOM_COUNT=122
-readonly STEP_COUNT=11000
+readonly ROOM_COUNT=160
+readonly STEP_COUNT=16000
 # Part of the recipe: each training process adds its crops to the batch.
 readonly TRAINING_PROCESS_COUNT=3
 readonly DATA_DIRECTORY="$PWD/data"

@@ -23,7 +23,7 @@ def recolor_scene(rng: Generator, images: list[Array]) -> list[Array]:
     if rng.random() < 0.2:
         matrix = rng.permutation(matrix)
     gamma = float(np.exp(rng.triangular(-0.2, 0, 0.7)))
-    return [cv2.transform(image, matrix).clip(1e-3, 1) ** gamma for image in images]
+    return [cv2.pow(cv2.transform(image, matrix).clip(1e-3, 1), gamma) for image in images]
 
 
 def add_light_patch(rng: Generator, image: Array) -> Array:
@@ -38,7 +38,8 @@ def add_light_patch(rng: Generator, image: Array) -> Array:
         return image * (1 - rng.uniform(0.1, 0.35) * cv2.GaussianBlur(mask, (0, 0), rng.uniform(2, 6))[..., None])
     gain = (rng.uniform(0.4, 2.6) * np.array([1, 0.88, 0.7]) ** rng.uniform(0, 1.5)).astype(np.float32)
     # Saturates towards white, as a camera's tone curve does.
-    return 1 - (1 - image) ** (1 + gain * cv2.GaussianBlur(mask, (0, 0), rng.uniform(0.6, 2))[..., None])
+    exponent = 1 + gain * cv2.GaussianBlur(mask, (0, 0), rng.uniform(0.6, 2))[..., None]
+    return 1 - cv2.exp(exponent * cv2.log(np.maximum(1 - image, 1e-3)))
 
 
 def vary_lighting(rng: Generator, image: Array, strength: float) -> Array:
@@ -49,7 +50,7 @@ def vary_lighting(rng: Generator, image: Array, strength: float) -> Array:
     log_gains += rng.normal(-0.03, 0.13) + rng.normal(0, 0.04, 3)
     gains = cv2.resize(np.exp(strength * log_gains, dtype=np.float32), image.shape[:2], interpolation=cv2.INTER_CUBIC)
     veiling_glare = strength * rng.uniform(-0.02, 0.04)
-    return image ** float(np.exp(strength * rng.normal(0, 0.12))) * gains + veiling_glare
+    return cv2.pow(np.maximum(image, 0), np.exp(strength * rng.normal(0, 0.12))) * gains + veiling_glare
 
 
 def simulate_camera(rng: Generator, image: Array) -> Array:

@@ -5,8 +5,9 @@ from torch import Tensor, nn
 from torch.nn import functional
 
 OUTPUT_STRIDE = 4
-# In cells of 8 pixels.
+# In cells of the feature map.
 SEARCH_RADIUS = 3
+DESCRIPTOR_CHANNELS = 31
 
 
 def create_convolution(in_channels: int, out_channels: int, size: int = 3, stride: int = 1) -> nn.Module:
@@ -69,6 +70,19 @@ class LocalMatcher(nn.Module):
         return 4 * torch.cat([(descriptors - matches).abs(), similarity], 3).permute(0, 3, 1, 2)
 
 
+class Comparison(nn.Module):
+    """Features of the differences between the two photos, which do not depend on their order."""
+
+    def __init__(self, in_channels: int, out_channels: int) -> None:
+        super().__init__()
+        self.matcher = LocalMatcher(in_channels, DESCRIPTOR_CHANNELS)
+        self.convolution = create_convolution(2 * in_channels + DESCRIPTOR_CHANNELS + 1, out_channels, 1)
+
+    def forward(self, features: Tensor) -> Tensor:
+        evidence = torch.cat([features, (features - swap_photos(features)).abs(), self.matcher(features)], 1)
+        return torch.add(*self.convolution(evidence).chunk(2))
+
+
 class ChangeNetwork(nn.Module):
     """The numeric suffix of a name is the stride of its feature map."""
 
@@ -76,10 +90,12 @@ class ChangeNetwork(nn.Module):
         super().__init__()
         self.encoder4 = nn.Sequential(create_convolution(3, 16, 4, 2), create_convolution(16, 32, 3, 2))
         self.encoder8 = nn.Sequential(create_convolution(32, 48, 3, 2), Residual(48), Residual(48))
-        self.matcher = LocalMatcher(48, 31)
-        self.comparison8 = create_convolution(48 + 48 + 32, 48, 1)
+        self.encoder16 = create_convolution(48, 48, 3, 2)
+        self.comparison16 = Comparison(48, 64)
+        self.comparison8 = Comparison(48, 48)
         self.comparison4 = create_convolution(32, 16, 1)
-        self.context16 = nn.Sequential(create_convolution(48, 64, 3, 2), Residual(64))
+        self.downsample16 = create_convolution(48, 64, 3, 2)
+        self.context16 = Residual(64)
         self.context32 = nn.Sequential(create_convolution(64, 64, 3, 2), Residual(64), Residual(64))
         self.decoder16 = nn.Sequential(Residual(64), create_convolution(64, 48, 1))
         self.decoder8 = nn.Sequential(Residual(48), create_convolution(48, 16))
@@ -92,11 +108,10 @@ class ChangeNetwork(nn.Module):
         features4 = self.encoder4(photos)
         features8 = self.encoder8(features4)
 
-        evidence8 = torch.cat([features8, (features8 - swap_photos(features8)).abs(), self.matcher(features8)], 1)
-        change8 = torch.add(*self.comparison8(evidence8).chunk(2))
+        change8 = self.comparison8(features8)
         change4 = self.comparison4(torch.sub(*features4.chunk(2)).abs())
 
-        change16 = self.context16(change8)
+        change16 = self.context16(self.downsample16(change8) + self.comparison16(self.encoder16(features8)))
         change16 = self.decoder16(change16 + resize_like(self.context32(change16), change16))
         change8 = self.decoder8(change8 + resize_like(change16, change8))
         return self.decoder4(change4 + resize_like(change8, change4))
