@@ -4,7 +4,7 @@ set -euo pipefail
 cd "$(dirname "$0")"
 
 readonly ROOM_COUNT=160
-readonly STEP_COUNT=16000
+readonly STEP_COUNT=14500
 # Part of the recipe: each training process adds its crops to the batch.
 readonly TRAINING_PROCESS_COUNT=3
 readonly DATA_DIRECTORY="$PWD/data"

@@ -2,6 +2,8 @@ import { Piscina } from 'piscina';
 import type { ImageComparer } from './types.ts';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
+/** V8 would otherwise enlarge it to 48 MB over a thread's first thousand comparisons. */
+const MAX_YOUNG_GENERATION_MB = 12;
 const THREAD_ENTRY = import.meta.filename.endsWith('.ts') ? './source-thread.js' : './thread.js';
 
 interface ComparisonPoolOptions {
@@ -19,6 +21,7 @@ export function createComparisonPool({
     filename: new URL(THREAD_ENTRY, import.meta.url).href,
     minThreads: threadCount,
     maxThreads: threadCount,
+    resourceLimits: { maxYoungGenerationSizeMb: MAX_YOUNG_GENERATION_MB },
   });
   const warmUp = Promise.all(Array.from({ length: threadCount }, () => pool.run(null, { name: 'warmUpThread' })));
 
