@@ -17,12 +17,18 @@ export interface AuthenticatedUser {
 
 export function createDatabase(connectionString: string, logger: Logger): Database {
   // JIT compilation and parallel workers both take longer to start than these short queries take to run.
-  const options = '-c jit=off -c max_parallel_workers_per_gather=0';
+  // The default random_page_cost assumes a spinning disk, and reads every listing to join one page of inspections.
+  const options = '-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1';
   const pool = new pg.Pool({ connectionString, options, connectionTimeoutMillis: 10_000 });
   // A dropped connection emits 'error' on its client and, when idle, on the pool; unhandled, either ends the process.
   pool.on('connect', (client) => client.on('error', (error) => logger.warn({ err: error }, 'connection dropped')));
   pool.on('error', (error) => logger.debug({ err: error }, 'idle connection removed from the pool'));
   return pool;
+}
+
+/** For a single statement as the table owner. It saves the round trips of BEGIN and COMMIT. */
+export function createSystemQueryBuilder(database: Database): NodePgDatabase {
+  return drizzle({ client: database, casing: 'snake_case' });
 }
 
 /** Runs as the table owner, which bypasses row-level security. */

@@ -47,6 +47,7 @@ export const listings = pgTable(
     index('listings_order_index')
       .on(table.orgId, table.name, table.id)
       .where(sql`deleted_at is null`),
+    index('listings_timezone_index').on(table.orgId, table.timezone, table.id),
     ...definePolicies({
       select: buildScopeCondition('id'),
       insert: isManagerInOrganization,

@@ -66,7 +66,8 @@ export async function listListings(context: RequestContext, query: ListingQuery)
     .limit(query.limit + 1);
   const listingIds = rows.map(({ id }) => id);
 
-  const summaries = await loadSummaries(context, listingIds, turnoverStatus);
+  const pageStatus = query.turnoverStatus ? sql<TurnoverStatus>`${query.turnoverStatus}::text` : turnoverStatus;
+  const summaries = await loadSummaries(context, listingIds, pageStatus);
   return createPage(summaries, query.limit, ({ name, id }) => [name, id]);
 }
 

@@ -61,6 +61,21 @@ describe('turnoverStatus', () => {
     expect(row.turnoverStatus).toBe(expected);
   });
 
+  it("uses each listing's own date in a portfolio of several timezones", async () => {
+    server.clock.setTime(new Date('2026-03-02T02:00Z'));
+    const { manager, reporter } = await createOrganization(server);
+    const localDates = { 'America/Los_Angeles': '2026-03-01', 'Asia/Tokyo': '2026-03-02', UTC: '2026-03-02' };
+    for (const [timezone, localDate] of Object.entries(localDates)) {
+      const listing = await createListing(server, { manager, name: timezone, timezone, rooms: [] });
+      await insertInspection(server, { listing, reporter, status: 'approved', localDate });
+    }
+    const client = await createApiClient(server, manager);
+
+    const response = await client.get('/listing-counts');
+
+    expect(response.body).toMatchObject({ all: 3, ready: 3 });
+  });
+
   it('counts the flagged rooms of submitted inspections only', async () => {
     const row = await getListingRow({
       inspections: [

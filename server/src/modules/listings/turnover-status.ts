@@ -1,5 +1,5 @@
 import { and, eq, exists, inArray, isNull, sql, type SQL } from 'drizzle-orm';
-import type { AuthenticatedUser } from '../../db/database.ts';
+import type { AuthenticatedUser, Transaction } from '../../db/database.ts';
 import { inspections, listings, UNDER_REVIEW_STATUSES, type InspectionStatus } from '../../db/schema/index.ts';
 import type { TransactionContext } from '../../dependencies.ts';
 import { buildInspectionVisibilityCondition } from './inspection-visibility.ts';
@@ -12,13 +12,27 @@ export const isUndiscardedInspectionOfListing = and(
   isNull(inspections.discardedAt),
 );
 
+/** Steps through the index from one timezone to the next, where SELECT DISTINCT would read every listing. */
+async function selectListingTimezones(tx: Transaction): Promise<string[]> {
+  const { rows } = await tx.execute<{ name: string }>(sql`
+    with recursive timezones (name) as (
+      (select timezone from ${listings} order by timezone limit 1)
+      union all
+      select next.timezone
+      from timezones, lateral (
+        select timezone from ${listings} where timezone > timezones.name order by timezone limit 1
+      ) as next
+    )
+    select name from timezones`);
+  return rows.map(({ name }) => name);
+}
+
 /**
  * The turnover status of a row of `listings`. The most urgent unfinished inspection of any date decides it; without
  * one, an approved inspection of the listing's current date makes it `ready`.
  */
 export async function buildTurnoverStatus({ tx, clock }: TransactionContext): Promise<SQL<TurnoverStatus | null>> {
-  const timezoneRows = await tx.selectDistinct({ timezone: listings.timezone }).from(listings);
-  const timezones = timezoneRows.map(({ timezone }) => timezone);
+  const timezones = await selectListingTimezones(tx);
   const currentDates = timezones.map((timezone) => getLocalDate(clock.now(), timezone));
   const listingDate = sql`(${sql.param(currentDates)}::date[])[array_position(${sql.param(timezones)}::text[], ${listings.timezone})]`;
   // This subquery does not refer to `listings`, so PostgreSQL runs it once instead of once per listing.

@@ -1,0 +1,1 @@
+CREATE INDEX "listings_timezone_index" ON "listings" USING btree ("org_id","timezone","id");
