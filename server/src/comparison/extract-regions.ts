@@ -5,7 +5,7 @@ import type { Box } from './types.ts';
 /** A pixel belongs to a region from this probability. */
 const REGION_PROBABILITY = 0.4;
 /** A pixel counts towards confidentArea from this probability. */
-const CONFIDENT_PROBABILITY = 0.8;
+const CONFIDENT_PROBABILITY = 0.85;
 /** Parts with a gap of fewer pixels than this are one region. */
 const MERGE_DISTANCE = 11;
 

@@ -7,7 +7,7 @@ import { composeTransforms, FULL_FRAME, transformBox } from './geometry.ts';
 import { scoreRegions } from './score.ts';
 import type { Box, ComparisonInput, ComparisonResult } from './types.ts';
 
-/** Blocks its thread for about 150 ms; a server calls it through createComparisonPool. */
+/** Blocks its thread for about 200 ms; a server calls it through createComparisonPool. */
 export async function compareImages(input: ComparisonInput): Promise<ComparisonResult> {
   const pair = await alignPhotos(await decodePhoto(input.reference), await decodePhoto(input.check));
   if (!pair) {

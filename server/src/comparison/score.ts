@@ -1,10 +1,9 @@
 import type { Region } from './extract-regions.ts';
 import type { Finding } from './types.ts';
 
-/** A region with a smaller confidentArea is noise. All three are fractions of the frame. */
-const MIN_CONFIDENT_AREA = 0.0004;
-const MIN_MAJOR_CONFIDENT_AREA = 0.0007;
-const MIN_MAJOR_AREA = 0.0015;
+/** A region with a smaller confidentArea is noise. Both are fractions of the frame. */
+const MIN_CONFIDENT_AREA = 0.0002;
+const MIN_MAJOR_AREA = 0.001;
 
 /** @param comparedArea The fraction of the frame that both photos show and no ignore region covers. */
 export function scoreRegions(regions: Region[], comparedArea: number): { score: number; findings: Finding[] } {
@@ -16,7 +15,6 @@ export function scoreRegions(regions: Region[], comparedArea: number): { score: 
   return { score: Math.max(0, 1 - changedArea / comparedArea), findings };
 }
 
-function createFinding({ box, area, confidentArea }: Region): Finding {
-  const isMajor = area >= MIN_MAJOR_AREA && confidentArea >= MIN_MAJOR_CONFIDENT_AREA;
-  return { ...box, severity: isMajor ? 'major' : 'minor', label: 'region_changed' };
+function createFinding({ box, area }: Region): Finding {
+  return { ...box, severity: area >= MIN_MAJOR_AREA ? 'major' : 'minor', label: 'region_changed' };
 }
