@@ -76,7 +76,7 @@ function relaxCosts(costs: Int32Array, start: number, stride: number, length: nu
   }
 }
 
-/** For 32-bit integers. Math.min compiles to a branch, whose mispredictions would double the time of the matching. */
+/** For 32-bit integers. It has no branch, and is faster here than Math.min. */
 function getMinimum(first: number, second: number): number {
   const difference = first - second;
   return second + (difference & (difference >> 31));
