@@ -26,24 +26,26 @@ export function createDatabase(connectionString: string, logger: Logger): Databa
   return pool;
 }
 
-/** For a single statement as the table owner. It saves the round trips of BEGIN and COMMIT. */
-export function createSystemQueryBuilder(database: Database): NodePgDatabase {
-  return drizzle({ client: database, casing: 'snake_case' });
+/** Runs as the table owner without a transaction, which saves a single statement two round trips. */
+export async function withSystemConnection<Result>(
+  database: Database,
+  operation: (connection: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const client = await database.connect();
+  try {
+    return await operation(drizzle({ client, casing: 'snake_case' }));
+  } finally {
+    client.release();
+  }
 }
 
 /** Runs as the table owner, which bypasses row-level security. */
-export async function withSystemTransaction<Result>(
+export function withSystemTransaction<Result>(
   database: Database,
   operation: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {
   // Drizzle's own transaction object hides the client, which pg-boss needs to enqueue in the same transaction.
-  const client = await database.connect();
-  const tx = drizzle({ client, casing: 'snake_case' });
-  try {
-    return await tx.transaction(() => operation(tx));
-  } finally {
-    client.release();
-  }
+  return withSystemConnection(database, (connection) => connection.transaction(() => operation(connection)));
 }
 
 /** Runs as the application role, restricted to the organization and scope of `user`. */

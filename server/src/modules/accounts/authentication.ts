@@ -1,5 +1,5 @@
 import { and, eq } from 'drizzle-orm';
-import { createSystemQueryBuilder } from '../../db/database.ts';
+import { withSystemConnection } from '../../db/database.ts';
 import { organizations, sessions, users } from '../../db/schema/index.ts';
 import type { AppDependencies } from '../../dependencies.ts';
 import type { Principal } from '../../http/authorization.ts';
@@ -12,12 +12,14 @@ export async function authenticateRequest(
   authorizationHeader: string | undefined,
 ): Promise<Principal> {
   const claims = await verifyAuthorizationHeader(dependencies, authorizationHeader);
-  const [row] = await createSystemQueryBuilder(dependencies.database)
-    .select({ user: users, subscriptionStatus: organizations.subscriptionStatus })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .innerJoin(organizations, eq(organizations.id, users.orgId))
-    .where(and(eq(sessions.id, claims.sid), eq(users.authSubject, claims.sub)));
+  const [row] = await withSystemConnection(dependencies.database, (connection) =>
+    connection
+      .select({ user: users, subscriptionStatus: organizations.subscriptionStatus })
+      .from(sessions)
+      .innerJoin(users, eq(users.id, sessions.userId))
+      .innerJoin(organizations, eq(organizations.id, users.orgId))
+      .where(and(eq(sessions.id, claims.sid), eq(users.authSubject, claims.sub))),
+  );
   if (!row?.user.active || row.user.role !== claims.role || row.user.scopeAll !== claims.scopeAll) {
     throw new UnauthorizedError('access_token_stale', `sid=${claims.sid} is revoked, or its claims are outdated`);
   }
